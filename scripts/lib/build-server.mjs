@@ -1,0 +1,22 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { build } from 'esbuild';
+
+import { ROOT } from './run.mjs';
+
+/** Bundles our own code. The server's dependencies stay outside, since some carry binaries. */
+export async function bundleServer() {
+  const folder = path.join(ROOT, 'apps/server');
+  const { dependencies } = JSON.parse(readFileSync(path.join(folder, 'package.json'), 'utf8'));
+  await build({
+    absWorkingDir: folder,
+    entryPoints: ['src/main.ts'],
+    outdir: 'dist',
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies).filter((name) => !name.startsWith('@factory-ops/')),
+  });
+}
