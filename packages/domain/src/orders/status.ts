@@ -1,0 +1,10 @@
+export const ORDER_STEPS = [
+  'draft',
+  'confirmed',
+  'in_production',
+  'quality_check',
+  'dispatched',
+  'closed',
+] as const;
+export const ORDER_STATUSES = [...ORDER_STEPS, 'cancelled'] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
