@@ -1,0 +1,227 @@
+CREATE TABLE "rate_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"generation" integer DEFAULT 1 NOT NULL,
+	"refreshed_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"contact_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"contact" text NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_contact_unique" UNIQUE("contact")
+);
+--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"gstin" text,
+	"owner_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "file_links" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"holder" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	CONSTRAINT "file_links_pkey" PRIMARY KEY("company_id","file_id","holder","record_id")
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"store_key" text NOT NULL,
+	"name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"uploaded_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "files_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"user_id" uuid,
+	"name" text NOT NULL,
+	"contact" text,
+	"role" text NOT NULL,
+	"site_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"customer_id" uuid,
+	"status" text DEFAULT 'invited' NOT NULL,
+	"joined_at" timestamp(3) with time zone,
+	CONSTRAINT "members_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"product_id" uuid NOT NULL,
+	"quantity" numeric(13, 4) NOT NULL,
+	"specs" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"made" numeric(13, 4) DEFAULT 0 NOT NULL,
+	"rejected" numeric(13, 4) DEFAULT 0 NOT NULL,
+	"dispatched" numeric(13, 4) DEFAULT 0 NOT NULL,
+	CONSTRAINT "order_lines_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"number" text NOT NULL,
+	"number_key" text NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"due_date" date NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "orders_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "partners" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"type" text NOT NULL,
+	"contact" text,
+	"phone" text,
+	"gstin" text,
+	"address" text,
+	"materials" text[] DEFAULT '{}' NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "partners_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"code" text,
+	"code_key" text,
+	"description" text DEFAULT '' NOT NULL,
+	"type" text NOT NULL,
+	"category" text DEFAULT '' NOT NULL,
+	"unit" text NOT NULL,
+	"test_params" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"spec_params" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"recipe_per" numeric(13, 4),
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "products_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "recipe_materials" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"material_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"quantity" numeric(13, 4) NOT NULL,
+	CONSTRAINT "recipe_materials_pkey" PRIMARY KEY("company_id","product_id","material_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sites" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"address" text,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "sites_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "stock_levels" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"on_hand" numeric(13, 4) DEFAULT 0 NOT NULL,
+	"on_hold" numeric(13, 4) DEFAULT 0 NOT NULL,
+	"min" numeric(13, 4) DEFAULT 0 NOT NULL,
+	"max" numeric(13, 4),
+	CONSTRAINT "stock_levels_pkey" PRIMARY KEY("company_id","product_id","site_id")
+);
+--> statement-breakpoint
+CREATE TABLE "stock_movements" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"change" numeric(13, 4) NOT NULL,
+	"reason" text NOT NULL,
+	"reference" text,
+	"order_id" uuid,
+	"partner_id" uuid,
+	"by_id" uuid NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"arrived_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "stock_movements_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"user_id" uuid DEFAULT nullif(current_setting('app.user', true), '')::uuid NOT NULL,
+	"id" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"refusal" json,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "receipts_pkey" PRIMARY KEY("company_id","user_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "file_links" ADD CONSTRAINT "file_links__file_id" FOREIGN KEY ("company_id","file_id") REFERENCES "public"."files"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files__uploaded_by" FOREIGN KEY ("company_id","uploaded_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members__customer_id" FOREIGN KEY ("company_id","customer_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines__order_id" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders__customer_id" FOREIGN KEY ("company_id","customer_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders__created_by" FOREIGN KEY ("company_id","created_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipe_materials" ADD CONSTRAINT "recipe_materials__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recipe_materials" ADD CONSTRAINT "recipe_materials__material_id" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels__site_id" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__site_id" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__order_id" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__partner_id" FOREIGN KEY ("company_id","partner_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__by_id" FOREIGN KEY ("company_id","by_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "file_links_company_id_record_id_index" ON "file_links" USING btree ("company_id","record_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "members_contact" ON "members" USING btree ("contact","company_id") WHERE status <> 'removed';--> statement-breakpoint
+CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "order_lines_company_id_order_id_position_index" ON "order_lines" USING btree ("company_id","order_id","position");--> statement-breakpoint
+CREATE INDEX "order_lines_company_id_product_id_index" ON "order_lines" USING btree ("company_id","product_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_number" ON "orders" USING btree ("company_id","number_key");--> statement-breakpoint
+CREATE INDEX "orders_by_age" ON "orders" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_status" ON "orders" USING btree ("company_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_customer" ON "orders" USING btree ("company_id","customer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "partners_by_name" ON "partners" USING btree ("company_id","name_key","id");--> statement-breakpoint
+CREATE INDEX "products_by_name" ON "products" USING btree ("company_id","name_key","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "products_code" ON "products" USING btree ("company_id","code_key");--> statement-breakpoint
+CREATE INDEX "recipe_materials_company_id_material_id_index" ON "recipe_materials" USING btree ("company_id","material_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sites_name" ON "sites" USING btree ("company_id","name_key");--> statement-breakpoint
+CREATE INDEX "stock_movements_by_level" ON "stock_movements" USING btree ("company_id","product_id","site_id","at");

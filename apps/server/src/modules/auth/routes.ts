@@ -1,0 +1,64 @@
+import {
+  codeEntry,
+  codeRequest,
+  codeSent,
+  me,
+  refreshRequest,
+  tokens,
+} from '@factory-ops/domain/auth/schemas';
+
+import { callerOf } from '../../platform/http/caller';
+import { custom, read } from '../../platform/http/routes';
+import { redeemCode, sendCode } from './codes';
+import { getMe } from './queries';
+import { endSession, refreshSession } from './sessions';
+
+export const authRoutes = [
+  custom({
+    method: 'POST',
+    path: '/auth/otp/request',
+    summary: 'Send a sign-in code',
+    needs: 'public',
+    body: codeRequest,
+    answers: { 200: codeSent },
+    handle: ({ body, ip }, _reply, services) => sendCode(services, body.email ?? body.phone ?? '', ip),
+  }),
+  custom({
+    method: 'POST',
+    path: '/auth/otp/verify',
+    summary: 'Exchange a code for tokens',
+    needs: 'public',
+    body: codeEntry,
+    answers: { 200: tokens },
+    handle: ({ body, ip }, _reply, services) => redeemCode(services, body, ip),
+  }),
+  custom({
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Exchange the refresh token for new tokens',
+    needs: 'public',
+    body: refreshRequest,
+    answers: { 200: tokens },
+    handle: ({ body }, _reply, services) => refreshSession(services, body.refreshToken),
+  }),
+  custom({
+    method: 'POST',
+    path: '/auth/signout',
+    summary: 'End the sign-in named by the refresh token, or else by the access token',
+    needs: 'public',
+    body: refreshRequest.partial().nullish(),
+    handle: async (request, reply, services) => {
+      const { sessionId } =
+        services.signer.verify(request.body?.refreshToken ?? '', 'refresh') ?? callerOf(request);
+      await endSession(services, sessionId);
+      return reply.code(204).send();
+    },
+  }),
+  read({
+    path: '/me',
+    summary: 'The user and their companies; accepts pending invites',
+    needs: 'signedIn',
+    answer: me,
+    handle: getMe,
+  }),
+];

@@ -1,0 +1,27 @@
+import type { Module } from '../platform/module';
+import { receiptAccess } from '../platform/receipts/write-once';
+import { authModule } from './auth';
+import { companyModule } from './company';
+import { filesModule } from './files';
+import { memberModule } from './members';
+import { orderModule } from './orders';
+import { partnerModule } from './partners';
+import { productModule } from './products';
+import { siteModule } from './sites';
+import { stockModule } from './stock';
+
+/** A module comes after those whose views and functions its policies use. */
+const areas: Module[] = [
+  authModule,
+  companyModule,
+  siteModule,
+  memberModule,
+  partnerModule,
+  productModule,
+  stockModule,
+  orderModule,
+];
+
+export const modules: Module[] = [...areas, filesModule(areas.flatMap((area) => area.fileHolders ?? []))];
+
+export const accessSql = [receiptAccess, ...modules.flatMap((module) => module.access)].join(';\n');

@@ -1,0 +1,9 @@
+import type { Module } from '../../platform/module';
+import { memberAccess } from './access';
+import { memberRoutes } from './routes';
+
+export const memberModule: Module = {
+  routes: memberRoutes,
+  access: memberAccess,
+  constraints: { members_contact: { code: 'already_member', field: 'email' } },
+};

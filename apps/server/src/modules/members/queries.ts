@@ -1,0 +1,44 @@
+import type { Page } from '@factory-ops/domain/common/schemas';
+import { can } from '@factory-ops/domain/company/permissions';
+import type { Member, MemberName, MemberQuery } from '@factory-ops/domain/company/schemas';
+import { eq, getTableColumns, ne, sql } from 'drizzle-orm';
+
+import type { MemberContext } from '../../platform/context';
+import { keyset, listPage, matching, searching } from '../../platform/database/lists';
+import { found } from '../../platform/database/records';
+import { contactFields } from '../auth/queries';
+import { members } from './tables';
+import { memberNames } from './views';
+
+const { joinedAt: _joinedAt, ...fields } = getTableColumns(members);
+const byName = keyset('asc', members.name, members.id);
+const namesByName = keyset('asc', memberNames.name, memberNames.id);
+
+function toMember({ contact, ...member }: Omit<typeof members.$inferSelect, 'joinedAt'>): Member {
+  return { ...member, ...contactFields(contact) };
+}
+
+export async function listMembers(
+  { tx, role }: MemberContext,
+  query: MemberQuery,
+): Promise<Page<Member | MemberName>> {
+  if (!can(role, 'company.manage')) {
+    const names = tx
+      .select({ id: memberNames.id, name: memberNames.name, cursor: namesByName.cursor })
+      .from(memberNames);
+    return listPage(names, namesByName, query, [
+      ne(memberNames.status, 'removed'),
+      searching(query.q, sql`lower(${memberNames.name})`),
+    ]);
+  }
+  const page = await listPage(tx.select({ ...fields, cursor: byName.cursor }).from(members), byName, query, [
+    matching(members.status, query.status) ?? ne(members.status, 'removed'),
+    matching(members.role, query.role),
+    searching(query.q, sql`lower(${members.name})`, members.contact),
+  ]);
+  return { ...page, items: page.items.map(toMember) };
+}
+
+export async function getMember({ tx }: MemberContext, id: string): Promise<Member> {
+  return toMember(found(await tx.select(fields).from(members).where(eq(members.id, id))));
+}

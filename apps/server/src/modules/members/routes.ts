@@ -1,0 +1,14 @@
+import { member, memberName, memberQuery, newMember } from '@factory-ops/domain/company/schemas';
+
+import { resource } from '../../platform/http/resource';
+import { getMember, listMembers } from './queries';
+import { inviteMember } from './service';
+
+export const memberRoutes = resource({
+  path: '/members',
+  noun: 'member',
+  record: member.or(memberName),
+  list: { needs: 'company.read', query: memberQuery, run: listMembers },
+  get: { needs: 'company.manage', run: getMember },
+  create: { needs: 'company.manage', body: newMember, run: inviteMember },
+});

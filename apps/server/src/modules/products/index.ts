@@ -1,0 +1,9 @@
+import type { Module } from '../../platform/module';
+import { productAccess } from './access';
+import { productRoutes } from './routes';
+
+export const productModule: Module = {
+  routes: productRoutes,
+  access: productAccess,
+  constraints: { products_code: { code: 'product_code_taken', field: 'code' } },
+};

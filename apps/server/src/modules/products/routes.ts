@@ -1,0 +1,16 @@
+import { newProduct, product, productChanges, productQuery } from '@factory-ops/domain/products/schemas';
+
+import { resource } from '../../platform/http/resource';
+import { getProduct, listProducts } from './queries';
+import { changeProduct, createProduct, removeProduct } from './service';
+
+export const productRoutes = resource({
+  path: '/products',
+  noun: 'product',
+  record: product,
+  list: { needs: 'products.read', query: productQuery, run: listProducts },
+  get: { needs: 'products.read', run: getProduct },
+  create: { needs: 'products.manage', body: newProduct, run: createProduct },
+  change: { needs: 'products.manage', body: productChanges, run: changeProduct },
+  remove: { needs: 'products.manage', run: removeProduct },
+});

@@ -1,0 +1,9 @@
+import type { Module } from '../../platform/module';
+import { siteAccess } from './access';
+import { siteRoutes } from './routes';
+
+export const siteModule: Module = {
+  routes: siteRoutes,
+  access: siteAccess,
+  constraints: { sites_name: { code: 'site_name_taken', field: 'name' } },
+};

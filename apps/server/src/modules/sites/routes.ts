@@ -1,0 +1,14 @@
+import { newSite, site, siteQuery } from '@factory-ops/domain/company/schemas';
+
+import { resource } from '../../platform/http/resource';
+import { getSite, listSites } from './queries';
+import { createSite } from './service';
+
+export const siteRoutes = resource({
+  path: '/sites',
+  noun: 'site',
+  record: site,
+  list: { needs: 'company.read', query: siteQuery, run: listSites },
+  get: { needs: 'company.read', run: getSite },
+  create: { needs: 'company.manage', body: newSite, run: createSite },
+});

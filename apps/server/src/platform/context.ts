@@ -1,0 +1,75 @@
+import { Refusal } from '@factory-ops/domain/common/refusal';
+import { can, type Permission, type Role } from '@factory-ops/domain/company/permissions';
+import pg from 'pg';
+
+import type { CodeDelivery } from './code-delivery';
+import type { Database, Transaction } from './database/database';
+import { APP_ROLE } from './database/policies';
+import type { FileStore } from './file-store/file-store';
+import type { Signer } from './signer';
+
+/** The outside world, passed in so that tests can set the clock and read the codes. */
+export interface Services {
+  database: Database;
+  files: FileStore;
+  codes: CodeDelivery;
+  signer: Signer;
+  clock: () => Date;
+}
+
+/** Who a request says it is from, once its token's signature has been checked. */
+export interface Caller {
+  sessionId: string;
+  companyId?: string;
+}
+
+export interface UserContext {
+  tx: Transaction;
+  services: Services;
+  now: Date;
+  sessionId: string;
+  userId: string;
+}
+
+export interface MemberContext extends UserContext {
+  companyId: string;
+  memberId: string;
+  role: Role;
+  siteIds: string[];
+  customerId: string | null;
+}
+
+/** The company of requests that concern only the user. */
+export const NO_COMPANY = '00000000-0000-0000-0000-000000000000';
+
+export type Scope<Context> = <Result>(
+  services: Services,
+  caller: Caller,
+  work: (context: Context) => Promise<Result>,
+) => Promise<Result>;
+
+/** One transaction under the policies, for a signed-in user who may have no company. */
+export const asUser: Scope<UserContext> = (services, caller, work) =>
+  enter(services, { ...caller, companyId: NO_COMPANY }, work);
+
+/** One transaction under the policies, with the role that the member has at this moment. */
+export const asMember: Scope<MemberContext> = (services, caller, work) =>
+  enter(services, caller, (context) => {
+    if (!context.memberId) throw new Refusal('not_a_member');
+    return work(context);
+  });
+
+const enter: Scope<MemberContext> = (services, { sessionId, companyId }, work) => {
+  const company = companyId === undefined ? 'null' : pg.escapeLiteral(companyId);
+  return services.database.transaction(
+    (tx, [identity]) => {
+      if (!identity) throw new Refusal('signed_out');
+      return work({ ...identity, tx, services, sessionId, now: services.clock() } as MemberContext);
+    },
+    `set local role ${APP_ROLE}; select * from app.enter(${pg.escapeLiteral(sessionId)}, ${company})`,
+  );
+};
+
+export function requirePermission({ role }: MemberContext, permission: Permission): void {
+  if (!can(role, permission)) throw new Refusal('forbidden');
+}

@@ -1,0 +1,14 @@
+import { afterAll, afterEach } from 'vitest';
+
+import { startStandIn } from './stand-in';
+
+/** One server for a test file: `const server = await useServer()`. Each test makes its own company. */
+export async function useServer() {
+  const server = await startStandIn();
+  afterEach(() => {
+    server.setClock();
+    server.faults.length = 0;
+  });
+  afterAll(() => server.close());
+  return server;
+}
