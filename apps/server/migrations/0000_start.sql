@@ -181,6 +181,31 @@ CREATE TABLE "stock_movements" (
 	CONSTRAINT "stock_movements_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "test_results" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"product_id" uuid NOT NULL,
+	"order_id" uuid,
+	"partner_id" uuid,
+	"instrument_id" uuid,
+	"instrument" jsonb,
+	"retest_of" uuid,
+	"batch_no" text DEFAULT '' NOT NULL,
+	"batch_key" text DEFAULT '' NOT NULL,
+	"readings" jsonb NOT NULL,
+	"not_tested" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"overall_pass" boolean NOT NULL,
+	"note" text,
+	"tested_by" uuid NOT NULL,
+	"tested_at" timestamp(3) with time zone NOT NULL,
+	"arrived_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"voided_at" timestamp(3) with time zone,
+	"voided_by" uuid,
+	"void_reason" text,
+	CONSTRAINT "test_results_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "receipts" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
 	"user_id" uuid DEFAULT nullif(current_setting('app.user', true), '')::uuid NOT NULL,
@@ -209,6 +234,12 @@ ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__site_id" FOREIGN 
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__order_id" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__partner_id" FOREIGN KEY ("company_id","partner_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__by_id" FOREIGN KEY ("company_id","by_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "test_results" ADD CONSTRAINT "test_results__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "test_results" ADD CONSTRAINT "test_results__order_id" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "test_results" ADD CONSTRAINT "test_results__partner_id" FOREIGN KEY ("company_id","partner_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "test_results" ADD CONSTRAINT "test_results__retest_of" FOREIGN KEY ("company_id","retest_of") REFERENCES "public"."test_results"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "test_results" ADD CONSTRAINT "test_results__tested_by" FOREIGN KEY ("company_id","tested_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "test_results" ADD CONSTRAINT "test_results__voided_by" FOREIGN KEY ("company_id","voided_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "file_links_company_id_record_id_index" ON "file_links" USING btree ("company_id","record_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_contact" ON "members" USING btree ("contact","company_id") WHERE status <> 'removed';--> statement-breakpoint
@@ -224,4 +255,10 @@ CREATE INDEX "products_by_name" ON "products" USING btree ("company_id","name_ke
 CREATE UNIQUE INDEX "products_code" ON "products" USING btree ("company_id","code_key");--> statement-breakpoint
 CREATE INDEX "recipe_materials_company_id_material_id_index" ON "recipe_materials" USING btree ("company_id","material_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sites_name" ON "sites" USING btree ("company_id","name_key");--> statement-breakpoint
-CREATE INDEX "stock_movements_by_level" ON "stock_movements" USING btree ("company_id","product_id","site_id","at");
+CREATE INDEX "stock_movements_by_level" ON "stock_movements" USING btree ("company_id","product_id","site_id","at");--> statement-breakpoint
+CREATE INDEX "test_results_by_age" ON "test_results" USING btree ("company_id","tested_at","id");--> statement-breakpoint
+CREATE INDEX "test_results_by_kind" ON "test_results" USING btree ("company_id","kind","tested_at","id");--> statement-breakpoint
+CREATE INDEX "test_results_by_product" ON "test_results" USING btree ("company_id","product_id","tested_at","id");--> statement-breakpoint
+CREATE INDEX "test_results_by_batch" ON "test_results" USING btree ("company_id","product_id","batch_key","tested_at");--> statement-breakpoint
+CREATE INDEX "test_results_by_order" ON "test_results" USING btree ("company_id","order_id","tested_at","id");--> statement-breakpoint
+CREATE INDEX "test_results_by_partner" ON "test_results" USING btree ("company_id","partner_id","tested_at","id");

@@ -9,6 +9,7 @@ import { partnerModule } from './partners';
 import { productModule } from './products';
 import { siteModule } from './sites';
 import { stockModule } from './stock';
+import { testModule } from './tests';
 
 /** A module comes after those whose views and functions its policies use. */
 const areas: Module[] = [
@@ -20,6 +21,7 @@ const areas: Module[] = [
   productModule,
   stockModule,
   orderModule,
+  testModule,
 ];
 
 export const modules: Module[] = [...areas, filesModule(areas.flatMap((area) => area.fileHolders ?? []))];

@@ -2,6 +2,7 @@ import { authProblems } from '../auth/problems';
 import { companyProblems } from '../company/problems';
 import { fileProblems } from '../files/problems';
 import { productProblems } from '../products/problems';
+import { testProblems } from '../tests/problems';
 
 const commonProblems = {
   unreadable: 'The request could not be read',
@@ -45,6 +46,7 @@ export const problemTexts = {
   ...companyProblems,
   ...fileProblems,
   ...productProblems,
+  ...testProblems,
 } as const;
 
 export type ProblemCode = keyof typeof problemTexts;
