@@ -54,6 +54,32 @@ CREATE TABLE "files" (
 	CONSTRAINT "files_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "calibrations" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"instrument_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"cert_path" uuid,
+	"by_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "calibrations_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "instruments" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"site_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"serial" text NOT NULL,
+	"last_calibrated" date NOT NULL,
+	"interval_days" integer NOT NULL,
+	"next_due" date GENERATED ALWAYS AS (last_calibrated + interval_days) STORED NOT NULL,
+	"cert_path" uuid,
+	CONSTRAINT "instruments_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -181,6 +207,29 @@ CREATE TABLE "stock_movements" (
 	CONSTRAINT "stock_movements_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "assignments" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"task_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"position" integer,
+	"status" text DEFAULT 'open' NOT NULL,
+	"feedback" text,
+	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "assignments_pkey" PRIMARY KEY("company_id","task_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"title" text NOT NULL,
+	"title_key" text NOT NULL,
+	"description" text,
+	"due_date" date NOT NULL,
+	"created_by" uuid NOT NULL,
+	CONSTRAINT "tasks_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "test_results" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -219,6 +268,9 @@ CREATE TABLE "receipts" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_links" ADD CONSTRAINT "file_links__file_id" FOREIGN KEY ("company_id","file_id") REFERENCES "public"."files"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files__uploaded_by" FOREIGN KEY ("company_id","uploaded_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calibrations" ADD CONSTRAINT "calibrations__instrument_id" FOREIGN KEY ("company_id","instrument_id") REFERENCES "public"."instruments"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calibrations" ADD CONSTRAINT "calibrations__by_id" FOREIGN KEY ("company_id","by_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "instruments" ADD CONSTRAINT "instruments__site_id" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members__customer_id" FOREIGN KEY ("company_id","customer_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines__order_id" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -234,6 +286,9 @@ ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__site_id" FOREIGN 
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__order_id" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__partner_id" FOREIGN KEY ("company_id","partner_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__by_id" FOREIGN KEY ("company_id","by_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments__task_id" FOREIGN KEY ("company_id","task_id") REFERENCES "public"."tasks"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments__member_id" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks__created_by" FOREIGN KEY ("company_id","created_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__order_id" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__partner_id" FOREIGN KEY ("company_id","partner_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -242,6 +297,8 @@ ALTER TABLE "test_results" ADD CONSTRAINT "test_results__tested_by" FOREIGN KEY 
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__voided_by" FOREIGN KEY ("company_id","voided_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "file_links_company_id_record_id_index" ON "file_links" USING btree ("company_id","record_id");--> statement-breakpoint
+CREATE INDEX "calibrations_by_date" ON "calibrations" USING btree ("company_id","instrument_id","date","created_at","id");--> statement-breakpoint
+CREATE INDEX "instruments_by_due" ON "instruments" USING btree ("company_id","next_due","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_contact" ON "members" USING btree ("contact","company_id") WHERE status <> 'removed';--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "order_lines_company_id_order_id_position_index" ON "order_lines" USING btree ("company_id","order_id","position");--> statement-breakpoint
@@ -256,6 +313,8 @@ CREATE UNIQUE INDEX "products_code" ON "products" USING btree ("company_id","cod
 CREATE INDEX "recipe_materials_company_id_material_id_index" ON "recipe_materials" USING btree ("company_id","material_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sites_name" ON "sites" USING btree ("company_id","name_key");--> statement-breakpoint
 CREATE INDEX "stock_movements_by_level" ON "stock_movements" USING btree ("company_id","product_id","site_id","at");--> statement-breakpoint
+CREATE INDEX "assignments_open" ON "assignments" USING btree ("company_id","member_id") WHERE status <> 'done';--> statement-breakpoint
+CREATE INDEX "tasks_by_due" ON "tasks" USING btree ("company_id","due_date","id");--> statement-breakpoint
 CREATE INDEX "test_results_by_age" ON "test_results" USING btree ("company_id","tested_at","id");--> statement-breakpoint
 CREATE INDEX "test_results_by_kind" ON "test_results" USING btree ("company_id","kind","tested_at","id");--> statement-breakpoint
 CREATE INDEX "test_results_by_product" ON "test_results" USING btree ("company_id","product_id","tested_at","id");--> statement-breakpoint

@@ -3,12 +3,14 @@ import { receiptAccess } from '../platform/receipts/write-once';
 import { authModule } from './auth';
 import { companyModule } from './company';
 import { filesModule } from './files';
+import { instrumentModule } from './instruments';
 import { memberModule } from './members';
 import { orderModule } from './orders';
 import { partnerModule } from './partners';
 import { productModule } from './products';
 import { siteModule } from './sites';
 import { stockModule } from './stock';
+import { taskModule } from './tasks';
 import { testModule } from './tests';
 
 /** A module comes after those whose views and functions its policies use. */
@@ -19,6 +21,8 @@ const areas: Module[] = [
   memberModule,
   partnerModule,
   productModule,
+  instrumentModule,
+  taskModule,
   stockModule,
   orderModule,
   testModule,
