@@ -34,6 +34,36 @@ CREATE TABLE "companies" (
 	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "dispatch_lines" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"dispatch_id" uuid NOT NULL,
+	"line_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"quantity" numeric(13, 4) NOT NULL,
+	"batches" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "dispatch_lines_pkey" PRIMARY KEY("company_id","dispatch_id","line_id")
+);
+--> statement-breakpoint
+CREATE TABLE "dispatches" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"year" integer NOT NULL,
+	"serial" integer NOT NULL,
+	"order_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"vehicle" text,
+	"note" text,
+	"by_id" uuid NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"arrived_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"voided_at" timestamp(3) with time zone,
+	"voided_by" uuid,
+	CONSTRAINT "dispatches_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "file_links" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
 	"file_id" uuid NOT NULL,
@@ -95,6 +125,26 @@ CREATE TABLE "members" (
 	CONSTRAINT "members_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "entry_reasons" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"reason" text NOT NULL,
+	CONSTRAINT "entry_reasons_pkey" PRIMARY KEY("company_id","entry_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "order_events" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"from_status" text NOT NULL,
+	"to_status" text NOT NULL,
+	"short" boolean DEFAULT false NOT NULL,
+	"by_id" uuid NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "order_events_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "order_lines" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -109,15 +159,29 @@ CREATE TABLE "order_lines" (
 	CONSTRAINT "order_lines_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "order_materials" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"line_id" uuid NOT NULL,
+	"material_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"quantity" numeric(13, 4) NOT NULL,
+	"per" numeric(13, 4) NOT NULL,
+	CONSTRAINT "order_materials_pkey" PRIMARY KEY("company_id","line_id","material_id")
+);
+--> statement-breakpoint
 CREATE TABLE "orders" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"number" text NOT NULL,
 	"number_key" text NOT NULL,
+	"year" integer,
+	"serial" integer,
 	"customer_id" uuid NOT NULL,
 	"due_date" date NOT NULL,
 	"status" text DEFAULT 'draft' NOT NULL,
+	"note" text,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
@@ -138,6 +202,33 @@ CREATE TABLE "partners" (
 	"materials" text[] DEFAULT '{}' NOT NULL,
 	"archived" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "partners_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "production_entries" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"order_id" uuid,
+	"line_id" uuid,
+	"product_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"quantity" numeric(13, 4) NOT NULL,
+	"rejected" numeric(13, 4) DEFAULT 0 NOT NULL,
+	"batch_no" text,
+	"by_id" uuid NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"arrived_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"voided_at" timestamp(3) with time zone,
+	"voided_by" uuid,
+	CONSTRAINT "production_entries_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "production_materials" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"material_id" uuid NOT NULL,
+	"quantity" numeric(13, 4) NOT NULL,
+	"from_issued" numeric(13, 4) DEFAULT 0 NOT NULL,
+	CONSTRAINT "production_materials_pkey" PRIMARY KEY("company_id","entry_id","material_id")
 );
 --> statement-breakpoint
 CREATE TABLE "products" (
@@ -266,6 +357,13 @@ CREATE TABLE "receipts" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispatch_lines" ADD CONSTRAINT "dispatch_lines__dispatch_id" FOREIGN KEY ("company_id","dispatch_id") REFERENCES "public"."dispatches"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispatch_lines" ADD CONSTRAINT "dispatch_lines__line_id" FOREIGN KEY ("company_id","line_id") REFERENCES "public"."order_lines"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispatch_lines" ADD CONSTRAINT "dispatch_lines__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches__order_id" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches__site_id" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches__by_id" FOREIGN KEY ("company_id","by_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches__voided_by" FOREIGN KEY ("company_id","voided_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_links" ADD CONSTRAINT "file_links__file_id" FOREIGN KEY ("company_id","file_id") REFERENCES "public"."files"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files__uploaded_by" FOREIGN KEY ("company_id","uploaded_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calibrations" ADD CONSTRAINT "calibrations__instrument_id" FOREIGN KEY ("company_id","instrument_id") REFERENCES "public"."instruments"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -273,10 +371,22 @@ ALTER TABLE "calibrations" ADD CONSTRAINT "calibrations__by_id" FOREIGN KEY ("co
 ALTER TABLE "instruments" ADD CONSTRAINT "instruments__site_id" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members__customer_id" FOREIGN KEY ("company_id","customer_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events__order_id" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events__by_id" FOREIGN KEY ("company_id","by_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines__order_id" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_materials" ADD CONSTRAINT "order_materials__line_id" FOREIGN KEY ("company_id","line_id") REFERENCES "public"."order_lines"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_materials" ADD CONSTRAINT "order_materials__material_id" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders__customer_id" FOREIGN KEY ("company_id","customer_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders__created_by" FOREIGN KEY ("company_id","created_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "production_entries" ADD CONSTRAINT "production_entries__order_id" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "production_entries" ADD CONSTRAINT "production_entries__line_id" FOREIGN KEY ("company_id","line_id") REFERENCES "public"."order_lines"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "production_entries" ADD CONSTRAINT "production_entries__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "production_entries" ADD CONSTRAINT "production_entries__site_id" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "production_entries" ADD CONSTRAINT "production_entries__by_id" FOREIGN KEY ("company_id","by_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "production_entries" ADD CONSTRAINT "production_entries__voided_by" FOREIGN KEY ("company_id","voided_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "production_materials" ADD CONSTRAINT "production_materials__entry_id" FOREIGN KEY ("company_id","entry_id") REFERENCES "public"."production_entries"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "production_materials" ADD CONSTRAINT "production_materials__material_id" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recipe_materials" ADD CONSTRAINT "recipe_materials__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recipe_materials" ADD CONSTRAINT "recipe_materials__material_id" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -296,18 +406,33 @@ ALTER TABLE "test_results" ADD CONSTRAINT "test_results__retest_of" FOREIGN KEY 
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__tested_by" FOREIGN KEY ("company_id","tested_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__voided_by" FOREIGN KEY ("company_id","voided_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "dispatch_lines_company_id_line_id_index" ON "dispatch_lines" USING btree ("company_id","line_id");--> statement-breakpoint
+CREATE INDEX "dispatch_lines_company_id_product_id_index" ON "dispatch_lines" USING btree ("company_id","product_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "dispatches_serial" ON "dispatches" USING btree ("company_id","year","serial");--> statement-breakpoint
+CREATE INDEX "dispatches_by_date" ON "dispatches" USING btree ("company_id","date","id");--> statement-breakpoint
+CREATE INDEX "dispatches_by_order" ON "dispatches" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "file_links_company_id_record_id_index" ON "file_links" USING btree ("company_id","record_id");--> statement-breakpoint
 CREATE INDEX "calibrations_by_date" ON "calibrations" USING btree ("company_id","instrument_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "instruments_by_due" ON "instruments" USING btree ("company_id","next_due","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_contact" ON "members" USING btree ("contact","company_id") WHERE status <> 'removed';--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "order_events_company_id_order_id_index" ON "order_events" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "order_lines_company_id_order_id_position_index" ON "order_lines" USING btree ("company_id","order_id","position");--> statement-breakpoint
 CREATE INDEX "order_lines_company_id_product_id_index" ON "order_lines" USING btree ("company_id","product_id");--> statement-breakpoint
+CREATE INDEX "order_materials_company_id_order_id_index" ON "order_materials" USING btree ("company_id","order_id");--> statement-breakpoint
+CREATE INDEX "order_materials_company_id_material_id_index" ON "order_materials" USING btree ("company_id","material_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_number" ON "orders" USING btree ("company_id","number_key");--> statement-breakpoint
+CREATE INDEX "orders_by_serial" ON "orders" USING btree ("company_id","year","serial");--> statement-breakpoint
+CREATE INDEX "orders_open" ON "orders" USING btree ("company_id","created_at","id") WHERE orders.status in ('draft', 'confirmed', 'in_production', 'quality_check');--> statement-breakpoint
 CREATE INDEX "orders_by_age" ON "orders" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("company_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_by_customer" ON "orders" USING btree ("company_id","customer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "partners_by_name" ON "partners" USING btree ("company_id","name_key","id");--> statement-breakpoint
+CREATE INDEX "production_by_time" ON "production_entries" USING btree ("company_id","at","id");--> statement-breakpoint
+CREATE INDEX "production_by_order" ON "production_entries" USING btree ("company_id","order_id");--> statement-breakpoint
+CREATE INDEX "production_entries_company_id_line_id_index" ON "production_entries" USING btree ("company_id","line_id");--> statement-breakpoint
+CREATE INDEX "production_entries_company_id_product_id_index" ON "production_entries" USING btree ("company_id","product_id");--> statement-breakpoint
+CREATE INDEX "production_materials_company_id_material_id_index" ON "production_materials" USING btree ("company_id","material_id");--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("company_id","name_key","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_code" ON "products" USING btree ("company_id","code_key");--> statement-breakpoint
 CREATE INDEX "recipe_materials_company_id_material_id_index" ON "recipe_materials" USING btree ("company_id","material_id");--> statement-breakpoint

@@ -2,11 +2,13 @@ import type { Module } from '../platform/module';
 import { receiptAccess } from '../platform/receipts/write-once';
 import { authModule } from './auth';
 import { companyModule } from './company';
+import { dispatchModule } from './dispatches';
 import { filesModule } from './files';
 import { instrumentModule } from './instruments';
 import { memberModule } from './members';
 import { orderModule } from './orders';
 import { partnerModule } from './partners';
+import { productionModule } from './production';
 import { productModule } from './products';
 import { siteModule } from './sites';
 import { stockModule } from './stock';
@@ -25,6 +27,8 @@ const areas: Module[] = [
   taskModule,
   stockModule,
   orderModule,
+  productionModule,
+  dispatchModule,
   testModule,
 ];
 
