@@ -270,6 +270,41 @@ CREATE TABLE "sites" (
 	CONSTRAINT "sites_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "batch_levels" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"batch_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"quantity" numeric(13, 4) NOT NULL,
+	CONSTRAINT "batch_levels_pkey" PRIMARY KEY("company_id","batch_id","site_id"),
+	CONSTRAINT "batch_levels_not_negative" CHECK (quantity >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "batches" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"batch_no" text NOT NULL,
+	"batch_key" text NOT NULL,
+	"received_at" timestamp(3) with time zone,
+	"on_hold" boolean DEFAULT false NOT NULL,
+	"returned" boolean DEFAULT false NOT NULL,
+	"latest_tests" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"released_test_ids" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"released_at" timestamp(3) with time zone,
+	"released_by" uuid,
+	"release_reason" text,
+	CONSTRAINT "batches_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "movement_batches" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"movement_id" uuid NOT NULL,
+	"batch_id" uuid NOT NULL,
+	"change" numeric(13, 4) NOT NULL,
+	CONSTRAINT "movement_batches_pkey" PRIMARY KEY("company_id","movement_id","batch_id")
+);
+--> statement-breakpoint
 CREATE TABLE "stock_levels" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
 	"product_id" uuid NOT NULL,
@@ -278,7 +313,9 @@ CREATE TABLE "stock_levels" (
 	"on_hold" numeric(13, 4) DEFAULT 0 NOT NULL,
 	"min" numeric(13, 4) DEFAULT 0 NOT NULL,
 	"max" numeric(13, 4),
-	CONSTRAINT "stock_levels_pkey" PRIMARY KEY("company_id","product_id","site_id")
+	"entries" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "stock_levels_pkey" PRIMARY KEY("company_id","product_id","site_id"),
+	CONSTRAINT "stock_levels_not_negative" CHECK (on_hold >= 0 and on_hand >= on_hold)
 );
 --> statement-breakpoint
 CREATE TABLE "stock_movements" (
@@ -286,15 +323,21 @@ CREATE TABLE "stock_movements" (
 	"id" uuid NOT NULL,
 	"product_id" uuid NOT NULL,
 	"site_id" uuid NOT NULL,
+	"position" integer NOT NULL,
 	"type" text NOT NULL,
 	"change" numeric(13, 4) NOT NULL,
+	"balance" numeric(13, 4) NOT NULL,
 	"reason" text NOT NULL,
 	"reference" text,
+	"disposal" text,
 	"order_id" uuid,
 	"partner_id" uuid,
+	"source_kind" text,
+	"source_id" uuid,
+	"reverses_id" uuid,
 	"by_id" uuid NOT NULL,
 	"at" timestamp(3) with time zone NOT NULL,
-	"arrived_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"arrived_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "stock_movements_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
@@ -389,6 +432,11 @@ ALTER TABLE "production_materials" ADD CONSTRAINT "production_materials__entry_i
 ALTER TABLE "production_materials" ADD CONSTRAINT "production_materials__material_id" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recipe_materials" ADD CONSTRAINT "recipe_materials__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recipe_materials" ADD CONSTRAINT "recipe_materials__material_id" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "batch_levels" ADD CONSTRAINT "batch_levels__batch_id" FOREIGN KEY ("company_id","batch_id") REFERENCES "public"."batches"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "batches" ADD CONSTRAINT "batches__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "batches" ADD CONSTRAINT "batches__released_by" FOREIGN KEY ("company_id","released_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "movement_batches" ADD CONSTRAINT "movement_batches__movement_id" FOREIGN KEY ("company_id","movement_id") REFERENCES "public"."stock_movements"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "movement_batches" ADD CONSTRAINT "movement_batches__batch_id" FOREIGN KEY ("company_id","batch_id") REFERENCES "public"."batches"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels__site_id" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -437,7 +485,19 @@ CREATE INDEX "products_by_name" ON "products" USING btree ("company_id","name_ke
 CREATE UNIQUE INDEX "products_code" ON "products" USING btree ("company_id","code_key");--> statement-breakpoint
 CREATE INDEX "recipe_materials_company_id_material_id_index" ON "recipe_materials" USING btree ("company_id","material_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sites_name" ON "sites" USING btree ("company_id","name_key");--> statement-breakpoint
-CREATE INDEX "stock_movements_by_level" ON "stock_movements" USING btree ("company_id","product_id","site_id","at");--> statement-breakpoint
+CREATE INDEX "batch_levels_in_stock" ON "batch_levels" USING btree ("company_id","product_id","site_id") WHERE quantity > 0;--> statement-breakpoint
+CREATE UNIQUE INDEX "batches_number" ON "batches" USING btree ("company_id","product_id","batch_key");--> statement-breakpoint
+CREATE INDEX "batches_by_product" ON "batches" USING btree ("company_id","product_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "batches_by_age" ON "batches" USING btree ("company_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "movement_batches_by_batch" ON "movement_batches" USING btree ("company_id","batch_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "stock_movements_by_level" ON "stock_movements" USING btree ("company_id","product_id","site_id","position");--> statement-breakpoint
+CREATE INDEX "stock_movements_by_product" ON "stock_movements" USING btree ("company_id","product_id","at","id");--> statement-breakpoint
+CREATE INDEX "stock_movements_by_time" ON "stock_movements" USING btree ("company_id","at","id");--> statement-breakpoint
+CREATE INDEX "stock_movements_by_order" ON "stock_movements" USING btree ("company_id","order_id","at","id") WHERE order_id is not null;--> statement-breakpoint
+CREATE INDEX "stock_movements_by_partner" ON "stock_movements" USING btree ("company_id","partner_id","at","id") WHERE partner_id is not null;--> statement-breakpoint
+CREATE INDEX "stock_movements_receipts" ON "stock_movements" USING btree ("company_id","product_id","at") WHERE partner_id is not null and type = 'in';--> statement-breakpoint
+CREATE INDEX "stock_movements_by_source" ON "stock_movements" USING btree ("company_id","source_id") WHERE source_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "stock_movements_reversed_once" ON "stock_movements" USING btree ("company_id","reverses_id") WHERE reverses_id is not null;--> statement-breakpoint
 CREATE INDEX "assignments_open" ON "assignments" USING btree ("company_id","member_id") WHERE status <> 'done';--> statement-breakpoint
 CREATE INDEX "tasks_by_due" ON "tasks" USING btree ("company_id","due_date","id");--> statement-breakpoint
 CREATE INDEX "test_results_by_age" ON "test_results" USING btree ("company_id","tested_at","id");--> statement-breakpoint

@@ -2,6 +2,7 @@ import { authProblems } from '../auth/problems';
 import { companyProblems } from '../company/problems';
 import { fileProblems } from '../files/problems';
 import { productProblems } from '../products/problems';
+import { stockProblems } from '../stock/problems';
 import { testProblems } from '../tests/problems';
 
 const commonProblems = {
@@ -46,6 +47,7 @@ export const problemTexts = {
   ...companyProblems,
   ...fileProblems,
   ...productProblems,
+  ...stockProblems,
   ...testProblems,
 } as const;
 

@@ -16,3 +16,12 @@ export function alertStateOf({
   if (onHand < min) return 'low';
   return max !== null && onHand > max ? 'over' : 'normal';
 }
+
+export interface LevelKey {
+  productId: string;
+  siteId: string;
+}
+
+export function levelId({ productId, siteId }: LevelKey): string {
+  return `${productId}_${siteId}`;
+}

@@ -1,18 +1,8 @@
-import { atOwnSite, may, tableAccess } from '../../platform/database/policies';
 import type { Module } from '../../platform/module';
-import { stockLevels, stockMovements } from './tables';
+import { stockAccess } from './access';
 
 export const stockModule: Module = {
   routes: [],
-  access: [
-    tableAccess(stockLevels, {
-      select: may('stock.read'),
-      insert: may('stock.post'),
-      update: may('stock.post'),
-    }),
-    tableAccess(stockMovements, {
-      select: may('stock.read'),
-      insert: `${may('stock.post')} and ${atOwnSite('site_id')}`,
-    }),
-  ],
+  access: stockAccess,
+  constraints: { stock_movements_reversed_once: { code: 'already_reversed' } },
 };

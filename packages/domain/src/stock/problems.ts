@@ -1,0 +1,15 @@
+export const stockProblems = {
+  not_enough_stock: 'Not enough stock',
+  not_zero: 'Enter a number other than zero',
+  dated_too_early: 'An entry can be dated at most {{days}} days back',
+  dated_in_future: 'An entry cannot be dated in the future',
+  already_reversed: 'This was already reversed',
+  reversal_is_final: 'A reversal cannot be reversed. Post a new movement',
+  reverse_by_voiding: 'This belongs to a dispatch or production entry. An admin can void that instead',
+  use_dispatch: 'This product is on that order. Record a dispatch instead',
+  level_changed: 'The stock changed while you were counting. Check the count and save again',
+  count_matches: 'The count matches the stock, so there is nothing to adjust',
+  same_site: 'Choose a different site',
+  disposal_needs_out: 'Only an Out can be a return, scrap or rework',
+  not_on_hold: 'This batch is not on hold',
+} as const;
