@@ -64,6 +64,25 @@ CREATE TABLE "dispatches" (
 	CONSTRAINT "dispatches_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"folder" text NOT NULL,
+	"folder_key" text NOT NULL,
+	"title" text NOT NULL,
+	"title_key" text NOT NULL,
+	"is_sop" boolean DEFAULT false NOT NULL,
+	"hazardous" boolean DEFAULT false NOT NULL,
+	"file_path" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"uploaded_by" uuid NOT NULL,
+	"uploaded_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "documents_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "file_links" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
 	"file_id" uuid NOT NULL,
@@ -389,6 +408,32 @@ CREATE TABLE "test_results" (
 	CONSTRAINT "test_results_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "upload_comments" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"upload_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "upload_comments_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"site_id" uuid NOT NULL,
+	"order_id" uuid,
+	"author_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"comment" text DEFAULT '' NOT NULL,
+	"photo_paths" uuid[] NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"received_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "uploads_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "receipts" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
 	"user_id" uuid DEFAULT nullif(current_setting('app.user', true), '')::uuid NOT NULL,
@@ -407,6 +452,7 @@ ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches__order_id" FOREIGN KEY ("com
 ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches__site_id" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches__by_id" FOREIGN KEY ("company_id","by_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches__voided_by" FOREIGN KEY ("company_id","voided_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents__uploaded_by" FOREIGN KEY ("company_id","uploaded_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_links" ADD CONSTRAINT "file_links__file_id" FOREIGN KEY ("company_id","file_id") REFERENCES "public"."files"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files__uploaded_by" FOREIGN KEY ("company_id","uploaded_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calibrations" ADD CONSTRAINT "calibrations__instrument_id" FOREIGN KEY ("company_id","instrument_id") REFERENCES "public"."instruments"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -453,12 +499,18 @@ ALTER TABLE "test_results" ADD CONSTRAINT "test_results__partner_id" FOREIGN KEY
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__retest_of" FOREIGN KEY ("company_id","retest_of") REFERENCES "public"."test_results"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__tested_by" FOREIGN KEY ("company_id","tested_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__voided_by" FOREIGN KEY ("company_id","voided_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upload_comments" ADD CONSTRAINT "upload_comments__upload_id" FOREIGN KEY ("company_id","upload_id") REFERENCES "public"."uploads"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upload_comments" ADD CONSTRAINT "upload_comments__author_id" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads__site_id" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads__order_id" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads__author_id" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "dispatch_lines_company_id_line_id_index" ON "dispatch_lines" USING btree ("company_id","line_id");--> statement-breakpoint
 CREATE INDEX "dispatch_lines_company_id_product_id_index" ON "dispatch_lines" USING btree ("company_id","product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "dispatches_serial" ON "dispatches" USING btree ("company_id","year","serial");--> statement-breakpoint
 CREATE INDEX "dispatches_by_date" ON "dispatches" USING btree ("company_id","date","id");--> statement-breakpoint
 CREATE INDEX "dispatches_by_order" ON "dispatches" USING btree ("company_id","order_id");--> statement-breakpoint
+CREATE INDEX "documents_by_folder" ON "documents" USING btree ("company_id","folder_key","title_key","id");--> statement-breakpoint
 CREATE INDEX "file_links_company_id_record_id_index" ON "file_links" USING btree ("company_id","record_id");--> statement-breakpoint
 CREATE INDEX "calibrations_by_date" ON "calibrations" USING btree ("company_id","instrument_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "instruments_by_due" ON "instruments" USING btree ("company_id","next_due","id");--> statement-breakpoint
@@ -505,4 +557,9 @@ CREATE INDEX "test_results_by_kind" ON "test_results" USING btree ("company_id",
 CREATE INDEX "test_results_by_product" ON "test_results" USING btree ("company_id","product_id","tested_at","id");--> statement-breakpoint
 CREATE INDEX "test_results_by_batch" ON "test_results" USING btree ("company_id","product_id","batch_key","tested_at");--> statement-breakpoint
 CREATE INDEX "test_results_by_order" ON "test_results" USING btree ("company_id","order_id","tested_at","id");--> statement-breakpoint
-CREATE INDEX "test_results_by_partner" ON "test_results" USING btree ("company_id","partner_id","tested_at","id");
+CREATE INDEX "test_results_by_partner" ON "test_results" USING btree ("company_id","partner_id","tested_at","id");--> statement-breakpoint
+CREATE INDEX "upload_comments_by_upload" ON "upload_comments" USING btree ("company_id","upload_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "uploads_by_day" ON "uploads" USING btree ("company_id","date","at","id");--> statement-breakpoint
+CREATE INDEX "uploads_by_site" ON "uploads" USING btree ("company_id","site_id","date","at","id");--> statement-breakpoint
+CREATE INDEX "uploads_by_order" ON "uploads" USING btree ("company_id","order_id","date","at","id");--> statement-breakpoint
+CREATE INDEX "uploads_by_author" ON "uploads" USING btree ("company_id","author_id","date","at","id");

@@ -3,6 +3,7 @@ import { receiptAccess } from '../platform/receipts/write-once';
 import { authModule } from './auth';
 import { companyModule } from './company';
 import { dispatchModule } from './dispatches';
+import { documentModule } from './documents';
 import { filesModule } from './files';
 import { instrumentModule } from './instruments';
 import { memberModule } from './members';
@@ -12,6 +13,7 @@ import { productionModule } from './production';
 import { productModule } from './products';
 import { siteModule } from './sites';
 import { stockModule } from './stock';
+import { uploadModule } from './uploads';
 import { taskModule } from './tasks';
 import { testModule } from './tests';
 
@@ -27,6 +29,8 @@ const areas: Module[] = [
   taskModule,
   stockModule,
   orderModule,
+  uploadModule,
+  documentModule,
   productionModule,
   dispatchModule,
   testModule,

@@ -3,6 +3,7 @@ import { companyProblems } from '../company/problems';
 import { fileProblems } from '../files/problems';
 import { productProblems } from '../products/problems';
 import { stockProblems } from '../stock/problems';
+import { uploadProblems } from '../uploads/problems';
 import { testProblems } from '../tests/problems';
 
 const commonProblems = {
@@ -46,6 +47,7 @@ export const problemTexts = {
   ...authProblems,
   ...companyProblems,
   ...fileProblems,
+  ...uploadProblems,
   ...productProblems,
   ...stockProblems,
   ...testProblems,

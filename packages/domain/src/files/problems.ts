@@ -3,4 +3,7 @@ export const fileProblems = {
   file_missing: 'Choose a file',
   file_empty: 'This file is empty',
   file_not_yours: 'This file was not found among your uploads. Add it again',
+  not_a_photo: 'This file is not a photo. Choose a JPEG, PNG or WebP picture',
+  photo_damaged: 'This photo is damaged and cannot be opened',
+  photo_too_large: 'This photo has too many pixels. Use one below {{megapixels}} megapixels',
 } as const;

@@ -13,3 +13,9 @@ export const storedFile = z.object({
   sizeBytes: z.int(),
 });
 export type StoredFile = z.output<typeof storedFile>;
+
+/** The text parts of `POST /files`. `name` stands in for the file part's own, which a phone cannot choose. */
+export const fileParts = z.object({ id: id.optional(), name: z.string().optional() });
+
+export const fileParams = z.object({ path: z.string() });
+export const fileQuery = z.object({ size: z.enum(['thumbnail']).optional() });

@@ -1,4 +1,5 @@
 import { Refusal } from '@factory-ops/domain/common/refusal';
+import { isPhoto } from '@factory-ops/domain/files/rules';
 import { and, eq, getTableName, inArray, notInArray, type Table } from 'drizzle-orm';
 
 import type { MemberContext } from '../../platform/context';
@@ -21,6 +22,12 @@ export async function ownFiles(
     if (!file) throw new Refusal('file_not_yours', { field });
     return file;
   });
+}
+
+/** Refuses a path that is not a photo which the caller uploaded. */
+export async function requirePhotos(context: MemberContext, paths: string[], field: string): Promise<void> {
+  const uploaded = await ownFiles(context, paths, field);
+  if (!uploaded.every((file) => isPhoto(file.mime))) throw new Refusal('not_a_photo', { field });
 }
 
 /** Makes `paths` the files that a record holds. Call it after inserting the record, and with none before deleting it. */

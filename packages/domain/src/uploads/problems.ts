@@ -1,0 +1,3 @@
+export const uploadProblems = {
+  upload_in_future: 'A daily upload cannot be dated after today',
+} as const;
