@@ -14,9 +14,20 @@ export function isPhoto(mime: string): boolean {
 const UNSAFE_IN_A_NAME = /[\p{Cc}\p{Cs}/\\:*?"<>|\u202A-\u202E\u2066-\u2069]/gu;
 
 /** A name that any device can save a file under, in any script. A long one loses its start, so that its extension stays. */
-export function safeFileName(name: string): string {
+export function storedFileName(name: string): string {
   const kept = [...name.replace(UNSAFE_IN_A_NAME, '_')].slice(-MAX_FILE_NAME_LENGTH).join('');
   return kept.replace(/^[\s.]+/, '').trimEnd() || 'file';
+}
+
+export interface PhotoSize {
+  width: number;
+  height: number;
+}
+
+/** The same shape with no side above `longSide`. It is never enlarged. */
+export function fitWithin({ width, height }: PhotoSize, longSide: number): PhotoSize {
+  const scale = Math.min(1, longSide / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 
 const MAX_MEGAPIXELS = 110;
@@ -24,7 +35,7 @@ const MAX_MEGAPIXELS = 110;
 const MAX_PHOTO_SIDE = 20_000;
 
 /** Refuses an image that no camera took, before it is decoded. */
-export function checkPhotoSize({ width, height }: { width: number; height: number }): void {
+export function checkPhotoSize({ width, height }: PhotoSize): void {
   if (width * height > MAX_MEGAPIXELS * 1e6 || Math.max(width, height) > MAX_PHOTO_SIDE)
     throw new Refusal('photo_too_large', { field: 'file', params: { megapixels: MAX_MEGAPIXELS } });
 }

@@ -4,7 +4,7 @@ import { pipeline } from 'node:stream/promises';
 
 import { check } from '@factory-ops/domain/common/issues';
 import { Refusal } from '@factory-ops/domain/common/refusal';
-import { MAX_FILE_BYTES, safeFileName } from '@factory-ops/domain/files/rules';
+import { MAX_FILE_BYTES, storedFileName } from '@factory-ops/domain/files/rules';
 import { fileParts } from '@factory-ops/domain/files/schemas';
 import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
@@ -61,5 +61,5 @@ export async function receiveFile(request: FastifyRequest, target: string): Prom
   if (problems) throw new Refusal('invalid', { fieldProblems: problems });
   if (!saved) throw new Refusal('file_missing', { field: 'file' });
   if (saved.sizeBytes === 0) throw new Refusal('file_empty', { field: 'file' });
-  return { ...saved, id: value.id, name: safeFileName(value.name ?? saved.name ?? '') };
+  return { ...saved, id: value.id, name: storedFileName(value.name ?? saved.name ?? '') };
 }
