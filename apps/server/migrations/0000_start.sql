@@ -14,6 +14,7 @@ CREATE TABLE "sessions" (
 CREATE TABLE "sign_in_codes" (
 	"contact_hash" text PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
+	"guesses" integer DEFAULT 0 NOT NULL,
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint

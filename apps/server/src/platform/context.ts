@@ -2,17 +2,19 @@ import { Refusal } from '@factory-ops/domain/common/refusal';
 import { can, type Permission, type Role } from '@factory-ops/domain/company/permissions';
 import pg from 'pg';
 
-import type { CodeDelivery } from './code-delivery';
 import type { Database, Transaction } from './database/database';
 import { APP_ROLE } from './database/policies';
+import type { Delivery } from './delivery/delivery';
 import type { FileStore } from './file-store/file-store';
+import type { Settings } from './settings';
 import type { Signer } from './signer';
 
 /** The outside world, passed in so that tests can set the clock and read the codes. */
 export interface Services {
+  settings: Settings;
   database: Database;
   files: FileStore;
-  codes: CodeDelivery;
+  delivery: Delivery;
   signer: Signer;
   clock: () => Date;
 }

@@ -7,8 +7,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@factory-ops/domain/common/refusal';
 
 import { modules } from '../../src/modules';
+import type { Delivery } from '../../src/platform/delivery/delivery';
 import { diskStore } from '../../src/platform/file-store/disk-store';
 import { createApp } from '../../src/platform/http/create-app';
+import { readSettings } from '../../src/platform/settings';
 import { signerFor } from '../../src/platform/signer';
 import { openTestDatabase } from './databases';
 
@@ -39,15 +41,15 @@ export async function startStandIn({ webRoot }: { webRoot?: string } = {}) {
   const faults: Fault[] = [];
   let clockShift = 0;
 
+  const carrier = {
+    name: 'console' as const,
+    sendCode: async (contact, code) => void codes.set(contact, code),
+  };
   const services = {
+    settings: readSettings({ DATA_DIR: folder }),
     database: await openTestDatabase(),
     files: diskStore(folder),
-    codes: {
-      async send(contact, code) {
-        codes.set(contact, code);
-        return 'console' as const;
-      },
-    },
+    delivery: { email: carrier, phone: carrier } as Delivery,
     signer: signerFor('a key that only the tests ever use'),
     clock: () => new Date(Date.now() + clockShift),
   };

@@ -19,6 +19,9 @@ export const codeRequest = z
   .refine((body) => (body.email === undefined) !== (body.phone === undefined), because('email_or_phone'));
 export type CodeRequest = z.input<typeof codeRequest>;
 
+export const signInOptions = z.object({ email: z.boolean(), phone: z.boolean() });
+export type SignInOptions = z.output<typeof signInOptions>;
+
 export const codeSent = z.object({
   /** `console` means that the code went to the server's standard output. */
   deliveredBy: z.enum(['console', 'email', 'sms']),

@@ -17,6 +17,11 @@ const commonProblems = {
   too_large: 'The request is too large',
   too_many_requests: 'Too many attempts. Try again in {{seconds}} seconds',
   server_error: 'The server could not finish this. Please try again',
+  database_unavailable: 'The server cannot reach its database. Please try again shortly',
+  files_unavailable: 'The server cannot reach its file storage. Please try again shortly',
+  disk_full: 'The server’s disk is full. Tell the person who runs it',
+  storage_quota:
+    'Your company has used its {{megabytes}} MB for files. Ask the person who runs the server for more',
   invalid: 'This is not valid',
   in_use: 'Other records use this one, so it cannot be deleted',
   unknown_reference: 'This no longer exists. Choose another',

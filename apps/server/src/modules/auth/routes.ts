@@ -4,10 +4,12 @@ import {
   codeSent,
   me,
   refreshRequest,
+  signInOptions,
   tokens,
 } from '@factory-ops/domain/auth/schemas';
 
 import { callerOf } from '../../platform/http/caller';
+import { addressOf } from '../../platform/http/limits';
 import { custom, read } from '../../platform/http/routes';
 import { redeemCode, sendCode } from './codes';
 import { getMe } from './queries';
@@ -15,13 +17,22 @@ import { endSession, refreshSession } from './sessions';
 
 export const authRoutes = [
   custom({
+    method: 'GET',
+    path: '/auth/options',
+    summary: 'The kinds of contact that this server can send a code to',
+    needs: 'public',
+    answers: { 200: signInOptions },
+    handle: async (_request, _reply, { delivery }) => ({ email: !!delivery.email, phone: !!delivery.phone }),
+  }),
+  custom({
     method: 'POST',
     path: '/auth/otp/request',
     summary: 'Send a sign-in code',
     needs: 'public',
     body: codeRequest,
     answers: { 200: codeSent },
-    handle: ({ body, ip }, _reply, services) => sendCode(services, body.email ?? body.phone ?? '', ip),
+    handle: (request, _reply, services) =>
+      sendCode(services, request.body.email ?? request.body.phone ?? '', addressOf(request)),
   }),
   custom({
     method: 'POST',
@@ -30,7 +41,7 @@ export const authRoutes = [
     needs: 'public',
     body: codeEntry,
     answers: { 200: tokens },
-    handle: ({ body, ip }, _reply, services) => redeemCode(services, body, ip),
+    handle: (request, _reply, services) => redeemCode(services, request.body, addressOf(request)),
   }),
   custom({
     method: 'POST',

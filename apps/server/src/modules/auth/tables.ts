@@ -27,6 +27,7 @@ export const sessions = pgTable(
 export const signInCodes = pgTable('sign_in_codes', {
   contactHash: text().primaryKey(),
   codeHash: text().notNull(),
+  guesses: integer().notNull().default(0),
   expiresAt: instant().notNull(),
 });
 

@@ -1,6 +1,8 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
+import { Outage } from '../outage';
+
 /** Drizzle on the one connection of an open transaction. */
 export type Transaction = NodePgDatabase;
 
@@ -36,19 +38,27 @@ export class Database {
     work: (tx: Transaction, opened: pg.QueryResultRow[]) => Promise<Result>,
     opening: string = '',
   ): Promise<Result> {
-    const client = await this.pool.connect();
+    const client = await this.connect();
     let broken = false;
     try {
       const opened = [await client.query(`begin; ${opening}`)].flat().at(-1);
       const result = await work(this.builderFor(client), opened?.rows ?? []);
-      await client.query('commit');
+      const { command } = await client.query('commit');
+      // PostgreSQL answers the commit of a failed transaction with a rollback, and no error.
+      if (command !== 'COMMIT') throw new Error('A statement failed, and its error was ignored');
       return result;
     } catch (error) {
       await client.query('rollback').catch(() => (broken = true));
-      throw error;
+      throw broken ? new Outage('database_unavailable', error) : error;
     } finally {
       client.release(broken);
     }
+  }
+
+  connect(): Promise<pg.PoolClient> {
+    return this.pool.connect().catch((error: unknown) => {
+      throw new Outage('database_unavailable', error);
+    });
   }
 
   async close(): Promise<void> {
@@ -69,6 +79,13 @@ export class Database {
   }
 }
 
-export function openPostgres(url: string): Database {
-  return new Database(new pg.Pool({ connectionString: url, connectionTimeoutMillis: 10_000 }));
+export function openPostgres(url: string, connections?: number): Database {
+  return new Database(
+    new pg.Pool({
+      connectionString: url,
+      max: connections,
+      keepAlive: true,
+      connectionTimeoutMillis: 10_000,
+    }),
+  );
 }

@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
 
-import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
 import type pg from 'pg';
 
+import { badSetting } from '../settings';
 import { StartError } from '../start-error';
 import type { Database } from './database';
 import { APP_ROLE } from './policies';
+import { databaseErrorOf, INSUFFICIENT_PRIVILEGE } from './sql-errors';
 
 const PREPARE = `
   begin;
@@ -26,53 +28,86 @@ const DROP_ACCESS = `
     if not pg_has_role('${APP_ROLE}', 'usage') then grant ${APP_ROLE} to current_user; end if;
   end $$;
   drop schema if exists app cascade;
-  revoke all on all tables in schema public from ${APP_ROLE};`;
+  revoke all on all tables in schema public from ${APP_ROLE};
+  delete from meta.access;`;
 
-async function upgrade(client: pg.PoolClient, migrationsFolder: string, access: string): Promise<void> {
-  const known = readMigrationFiles({ migrationsFolder });
-  const { rows: applied } = await client.query<{ hash: string }>(
-    'select hash from meta.migrations order by position',
-  );
-  if (applied.some(({ hash }, position) => hash !== known[position]?.hash)) {
+export const APPLIED_MIGRATIONS = 'select hash from meta.migrations order by position';
+
+/**
+ * Tables move by migrations. Policies, grants, views, functions and triggers hold no data, so they are
+ * rebuilt from the access SQL whenever either changes.
+ */
+export class Schema {
+  constructor(
+    readonly client: pg.PoolClient,
+    private readonly known: MigrationMeta[],
+  ) {}
+
+  requireKnown(hashes: string[]): void {
+    if (hashes.every((hash, position) => hash === this.known[position]?.hash)) return;
     throw new StartError(
       'This data was written by a newer version of Factory Ops. Upgrade the server to open it.',
     );
   }
-  const accessHash = createHash('sha256').update(access).digest('hex');
-  const { rowCount: accessIsCurrent } = await client.query('select from meta.access where hash = $1', [
-    accessHash,
-  ]);
-  if (accessIsCurrent && applied.length === known.length) return;
 
-  await client.query(DROP_ACCESS);
-  for (const [position, migration] of known.entries()) {
-    if (position < applied.length) continue;
-    await client.query(migration.sql.join('\n'));
-    await client.query('insert into meta.migrations values ($1, $2)', [position, migration.hash]);
+  async dropAccess(): Promise<void> {
+    await this.client.query(DROP_ACCESS);
   }
-  await client.query(`
-    set local check_function_bodies = off;
-    create schema app;
-    grant usage on schema app, public to ${APP_ROLE};
-    ${access};
-    revoke all on all functions in schema app from public;
-    delete from meta.access;`);
-  await client.query('insert into meta.access values ($1)', [accessHash]);
+
+  async applyMigrations(from: number, to: number): Promise<void> {
+    for (const [offset, migration] of this.known.slice(from, to).entries()) {
+      await this.client.query(migration.sql.join('\n'));
+      await this.client.query('insert into meta.migrations values ($1, $2)', [from + offset, migration.hash]);
+    }
+  }
+
+  async upgrade(access: string): Promise<void> {
+    const { client, known } = this;
+    const { rows: applied } = await client.query<{ hash: string }>(APPLIED_MIGRATIONS);
+    this.requireKnown(applied.map(({ hash }) => hash));
+    const accessHash = createHash('sha256').update(access).digest('hex');
+    const current = await client.query('select from meta.access where hash = $1', [accessHash]);
+    if (current.rowCount && applied.length === known.length) return;
+
+    await this.dropAccess();
+    await this.applyMigrations(applied.length, known.length);
+    await client.query(`
+      set local check_function_bodies = off;
+      create schema app;
+      grant usage on schema app, public to ${APP_ROLE};
+      ${access};
+      revoke all on all functions in schema app from public;`);
+    await client.query('insert into meta.access values ($1)', [accessHash]);
+  }
 }
 
-/**
- * Tables move by migrations. Policies, grants, views and functions hold no data, so they are rebuilt
- * from `access` whenever either changes. All of it is one transaction.
- */
-export async function migrate(database: Database, migrationsFolder: string, access: string): Promise<void> {
-  const client = await database.pool.connect();
+async function requireUnicode(client: pg.PoolClient): Promise<void> {
+  const { rowCount } = await client.query(`select where current_setting('server_encoding') = 'UTF8'`);
+  if (!rowCount) throw badSetting('DATABASE_URL', 'the database must have the UTF8 encoding');
+}
+
+/** Brings the schema up to date in one transaction, which other servers wait for. `first` runs inside it. */
+export async function migrate(
+  database: Database,
+  migrationsFolder: string,
+  access: string,
+  first?: (schema: Schema) => Promise<void>,
+): Promise<void> {
+  const client = await database.connect();
   try {
+    await requireUnicode(client);
     await client.query(PREPARE);
-    await upgrade(client, migrationsFolder, access);
+    const schema = new Schema(client, readMigrationFiles({ migrationsFolder }));
+    await first?.(schema);
+    await schema.upgrade(access);
     await client.query('commit');
   } catch (error) {
     await client.query('rollback');
-    throw error;
+    if (databaseErrorOf(error)?.code !== INSUFFICIENT_PRIVILEGE) throw error;
+    throw badSetting(
+      'DATABASE_URL',
+      `its user must own the database, and have CREATEROLE or be a member of the role ${APP_ROLE}`,
+    );
   } finally {
     client.release();
   }

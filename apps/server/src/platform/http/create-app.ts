@@ -1,6 +1,7 @@
 import { check } from '@factory-ops/domain/common/issues';
 import { Refusal } from '@factory-ops/domain/common/refusal';
 import { MAX_FILE_BYTES } from '@factory-ops/domain/files/rules';
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
@@ -9,8 +10,11 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 
 import type { Caller, Services } from '../context';
+import { loggerOptions } from '../log';
 import type { ConstraintProblems, Module } from '../module';
 import { sendError } from './errors';
+import { addHealthRoutes } from './health';
+import { applyLimits, MAX_BODY_BYTES } from './limits';
 import { serveWebApp } from './web-app';
 
 declare module 'fastify' {
@@ -32,6 +36,9 @@ export interface AppOptions {
   prepare?: (app: FastifyInstance) => void;
 }
 
+const SILENCE_MS = 120_000;
+const LONGEST_UPLOAD_MS = 30 * 60_000;
+
 function validateWith(schema: z.ZodType): (input: unknown) => { value?: unknown; error?: Error } {
   return (input) => {
     const { value, problems } = check(schema, input);
@@ -47,7 +54,16 @@ export async function createApp({
   webRoot,
   prepare,
 }: AppOptions): Promise<FastifyInstance> {
-  const app = Fastify({ logger: { level: 'warn', stream: process.stderr }, frameworkErrors: sendError });
+  const app = Fastify({
+    logger: loggerOptions(services.settings),
+    frameworkErrors: sendError,
+    trustProxy: services.settings.TRUSTED_PROXIES ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    connectionTimeout: SILENCE_MS,
+    requestTimeout: LONGEST_UPLOAD_MS,
+    // A request that arrives on an open connection during a stop is served, and the connection then closed.
+    return503OnClosing: false,
+  });
   app.decorate('services', services);
   app.decorate('constraintProblems', Object.assign({}, ...modules.map((module) => module.constraints)));
   app.decorateRequest('caller');
@@ -69,6 +85,11 @@ export async function createApp({
       },
     },
   });
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  await applyLimits(app);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(multipart, {
     limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1000 },
   });
@@ -82,7 +103,7 @@ export async function createApp({
   });
 
   for (const route of modules.flatMap((module) => module.routes)) app.route(route);
-  app.get('/healthz', async () => ({ status: 'ok' }));
+  addHealthRoutes(app);
   app.get('/openapi.json', async () => app.swagger());
   if (webRoot) await serveWebApp(app, webRoot);
   return app;

@@ -5,12 +5,15 @@ import type pg from 'pg';
 
 import {
   databaseErrorOf,
+  DISK_FULL,
   FOREIGN_KEY_VIOLATION,
   INSUFFICIENT_PRIVILEGE,
   OUT_OF_RANGE,
   UNIQUE_VIOLATION,
 } from '../database/sql-errors';
+import { isDiskFull } from '../disk';
 import type { ConstraintProblems } from '../module';
+import { Outage } from '../outage';
 
 /** Any other refusal is a 422. */
 const STATUS_BY_CODE: Partial<Record<ProblemCode, number>> = {
@@ -24,8 +27,14 @@ const STATUS_BY_CODE: Partial<Record<ProblemCode, number>> = {
   id_reused: 409,
   too_large: 413,
   file_too_large: 413,
+  storage_quota: 413,
   too_many_requests: 429,
   server_error: 500,
+  database_unavailable: 503,
+  files_unavailable: 503,
+  delivery_failed: 503,
+  sms_cap: 503,
+  disk_full: 507,
 };
 
 export function statusOf(refusal: Refusal): number {
@@ -46,6 +55,7 @@ function fromDatabase(
       : new Refusal('unknown_reference', { field: constraint.split('__')[1] });
   }
   if (code === INSUFFICIENT_PRIVILEGE) return new Refusal('forbidden');
+  if (code === DISK_FULL) return new Refusal('disk_full');
   if (code === OUT_OF_RANGE) return new Refusal('number_too_large');
   // Class 22 is a value that its column cannot take, such as the contents of a made-up cursor.
   return code.startsWith('22') ? new Refusal('invalid') : undefined;
@@ -54,6 +64,8 @@ function fromDatabase(
 /** The refusal that an error stands for, or undefined for a fault of the server. */
 export function refusalOf(error: unknown, request: FastifyRequest): Refusal | undefined {
   if (error instanceof Refusal) return error;
+  if (error instanceof Outage) return new Refusal(error.problem);
+  if (isDiskFull(error)) return new Refusal('disk_full');
   const databaseError = databaseErrorOf(error);
   if (databaseError) return fromDatabase(databaseError, request.method, request.server.constraintProblems);
   const { statusCode = 500, code } = error as FastifyError;
@@ -72,14 +84,13 @@ export function writeIdOf(request: FastifyRequest): string | undefined {
 }
 
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const known = refusalOf(error, request);
-  // Drizzle's own message lists the query's values, which must stay out of the log.
-  if (!known)
-    request.log.error({ err: error instanceof Error ? (error.cause ?? error) : error }, 'request failed');
-  const refusal = known ?? new Refusal('server_error');
+  const refusal = refusalOf(error, request) ?? new Refusal('server_error');
+  if (statusOf(refusal) >= 500) request.log.error({ req: request, err: error }, 'request failed');
   if (refusal.body.code === 'too_many_requests') reply.header('retry-after', refusal.body.params?.seconds);
   reply
     .code(statusOf(refusal))
     .type('application/json')
+    .removeHeader('content-disposition')
+    .removeHeader('content-length')
     .send(JSON.stringify({ ...refusal.body, id: writeIdOf(request) }));
 }

@@ -3,7 +3,7 @@ import type { Permission } from '@factory-ops/domain/company/permissions';
 import type { z } from 'zod';
 
 import type { MemberContext } from '../context';
-import { read, type Route, write } from './routes';
+import { type AfterCommit, read, type Route, write } from './routes';
 
 interface Resource<Item, Query, Draft extends { id: string }, Changes> {
   path: string;
@@ -21,6 +21,7 @@ interface Resource<Item, Query, Draft extends { id: string }, Changes> {
     needs: Permission;
     body: z.ZodType<Draft>;
     run: (context: MemberContext, draft: Draft) => Promise<unknown>;
+    afterCommit?: AfterCommit<NoInfer<Item>>;
   };
   change?: {
     needs: Permission;
@@ -68,6 +69,7 @@ export function resource<Item, Query, Draft extends { id: string }, Changes>({
       apply: (context, { body }) => create.run(context, body),
       answer: record,
       readBack: (context, { body }) => get.run(context, body.id),
+      afterCommit: create.afterCommit,
     }),
     change &&
       write({

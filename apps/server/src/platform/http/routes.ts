@@ -150,6 +150,9 @@ export function applyOnce<Needs extends Need, Answer>(
   });
 }
 
+/** Reaches the outside world once the effect is safe, and may add to the answer. A replay skips it. */
+export type AfterCommit<Answer> = (request: FastifyRequest, answer: Answer) => Promise<Answer>;
+
 export function write<Needs extends Need, Params, Query, Body, Answer>(
   spec: Contract<Params, Query, Body> & {
     method: Exclude<Method, 'GET'>;
@@ -159,6 +162,7 @@ export function write<Needs extends Need, Params, Query, Body, Answer>(
     answer?: z.ZodType<Answer>;
     /** Reads the record back. A replay runs only this, so it sees what the caller may see today. */
     readBack?: Handler<ContextFor<Needs>, Params, Query, Body, NoInfer<Answer>>;
+    afterCommit?: AfterCommit<NoInfer<Answer>>;
   },
 ): Route {
   const status = !spec.answer ? 204 : spec.method === 'POST' ? 201 : 200;
@@ -166,13 +170,15 @@ export function write<Needs extends Need, Params, Query, Body, Answer>(
     ...spec,
     answers: { [status]: spec.answer ?? z.null() },
     handle: async (request, reply) => {
+      let applied = false;
       const answer = await applyOnce(request, spec.needs, {
         id: writeIdOf(request),
         content: request.body,
-        apply: (context) => spec.apply(context, request),
+        apply: (context) => spec.apply(context, request).then(() => (applied = true)),
         answer: async (context) => spec.readBack?.(context, request),
       });
-      return reply.code(status).send(answer);
+      const followUp = applied ? spec.afterCommit : undefined;
+      return reply.code(status).send(followUp && answer ? await followUp(request, answer) : answer);
     },
   });
 }

@@ -13,6 +13,10 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
   }
   await app.register(
     async (scope) => {
+      // The files below say for themselves how long they keep.
+      scope.addHook('onRequest', async (_request, reply) => {
+        reply.removeHeader('cache-control');
+      });
       await scope.register(fastifyStatic, {
         root,
         preCompressed: true,
