@@ -1,5 +1,6 @@
 import type { ProblemCode } from '@factory-ops/domain/common/problems';
 import { Refusal } from '@factory-ops/domain/common/refusal';
+import { toCamelCase } from 'drizzle-orm/casing';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type pg from 'pg';
 
@@ -52,7 +53,7 @@ function fromDatabase(
   if (code === FOREIGN_KEY_VIOLATION) {
     return method === 'DELETE'
       ? new Refusal('in_use')
-      : new Refusal('unknown_reference', { field: constraint.split('__')[1] });
+      : new Refusal('unknown_reference', { field: toCamelCase(constraint.split('__')[1] ?? '') });
   }
   if (code === INSUFFICIENT_PRIVILEGE) return new Refusal('forbidden');
   if (code === DISK_FULL) return new Refusal('disk_full');
