@@ -497,6 +497,7 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks__created_by" FOREIGN KEY ("company_id"
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__order_id" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__partner_id" FOREIGN KEY ("company_id","partner_id") REFERENCES "public"."partners"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "test_results" ADD CONSTRAINT "test_results__instrument_id" FOREIGN KEY ("company_id","instrument_id") REFERENCES "public"."instruments"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__retest_of" FOREIGN KEY ("company_id","retest_of") REFERENCES "public"."test_results"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__tested_by" FOREIGN KEY ("company_id","tested_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results__voided_by" FOREIGN KEY ("company_id","voided_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -557,6 +558,8 @@ CREATE INDEX "test_results_by_age" ON "test_results" USING btree ("company_id","
 CREATE INDEX "test_results_by_kind" ON "test_results" USING btree ("company_id","kind","tested_at","id");--> statement-breakpoint
 CREATE INDEX "test_results_by_product" ON "test_results" USING btree ("company_id","product_id","tested_at","id");--> statement-breakpoint
 CREATE INDEX "test_results_by_batch" ON "test_results" USING btree ("company_id","product_id","batch_key","tested_at");--> statement-breakpoint
+CREATE INDEX "test_results_failed" ON "test_results" USING btree ("company_id","tested_at","id") WHERE not overall_pass;--> statement-breakpoint
+CREATE INDEX "test_results_retests" ON "test_results" USING btree ("company_id","retest_of") WHERE retest_of is not null;--> statement-breakpoint
 CREATE INDEX "test_results_by_order" ON "test_results" USING btree ("company_id","order_id","tested_at","id");--> statement-breakpoint
 CREATE INDEX "test_results_by_partner" ON "test_results" USING btree ("company_id","partner_id","tested_at","id");--> statement-breakpoint
 CREATE INDEX "upload_comments_by_upload" ON "upload_comments" USING btree ("company_id","upload_id","received_at","id");--> statement-breakpoint

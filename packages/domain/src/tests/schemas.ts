@@ -68,6 +68,17 @@ export const testResult = z.object({
   instrument: z.object({ name: z.string(), serial: z.string(), overdue: z.boolean() }).nullable(),
   retestOf: z.guid().nullable(),
   batchNo: z.string(),
+  /** The batch as it stands now. Null without one, and for a viewer. */
+  batch: z
+    .object({
+      id: z.guid(),
+      onHold: z.boolean(),
+      released: z.boolean(),
+      releaseReason: z.string().nullable(),
+    })
+    .nullable(),
+  /** For a failure, the latest result that has since taken its place. */
+  retest: z.object({ id: z.guid(), overallPass: z.boolean() }).nullable(),
   readings: z.array(judgedReading),
   notTested: z.array(untestedParam),
   overallPass: z.boolean(),
@@ -94,3 +105,22 @@ export const testQuery = listQuery.extend({
   to: day.optional(),
 });
 export type TestQuery = z.output<typeof testQuery>;
+
+export const dispatchCertificate = z.object({
+  number: z.string(),
+  date: z.string(),
+  voided: z.boolean(),
+  orderNumber: z.string(),
+  customerName: z.string(),
+  /** One for each batch that left, and one for a product's unbatched rest. */
+  lots: z.array(
+    z.object({
+      productName: z.string(),
+      unit: z.string(),
+      batchNo: z.string(),
+      quantity: z.number(),
+      test: testResult.nullable(),
+    }),
+  ),
+});
+export type DispatchCertificate = z.output<typeof dispatchCertificate>;

@@ -1,7 +1,7 @@
 import { nameKey } from '@factory-ops/domain/common/names';
 import { Refusal } from '@factory-ops/domain/common/refusal';
 import type { NewProduct, NewRecipe, ProductChanges } from '@factory-ops/domain/products/schemas';
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { MemberContext } from '../../platform/context';
 import type { Transaction } from '../../platform/database/database';
@@ -24,6 +24,11 @@ async function replaceRecipe(tx: Transaction, productId: string, recipe: NewReci
   if (!recipe) return;
   const own = recipe.materials.findIndex((material) => material.productId === productId);
   if (own >= 0) throw new Refusal('recipe_uses_itself', { field: `recipe.materials.${own}.productId` });
+  const materialIds = recipe.materials.map((material) => material.productId);
+  const known = await tx.select({ id: products.id }).from(products).where(inArray(products.id, materialIds));
+  const missing = materialIds.findIndex((materialId) => !known.some(({ id }) => id === materialId));
+  if (missing >= 0)
+    throw new Refusal('unknown_reference', { field: `recipe.materials.${missing}.productId` });
   await tx.insert(recipeMaterials).values(
     recipe.materials.map((material, position) => ({
       productId,

@@ -1,4 +1,5 @@
 import type { Module } from '../../platform/module';
 import { testAccess } from './access';
+import { testRoutes } from './routes';
 
-export const testModule: Module = { routes: [], access: testAccess };
+export const testModule: Module = { routes: testRoutes, access: testAccess };
