@@ -1,6 +1,7 @@
 import { authProblems } from '../auth/problems';
 import { companyProblems } from '../company/problems';
 import { fileProblems } from '../files/problems';
+import { orderProblems } from '../orders/problems';
 import { productProblems } from '../products/problems';
 import { stockProblems } from '../stock/problems';
 import { uploadProblems } from '../uploads/problems';
@@ -53,6 +54,7 @@ export const problemTexts = {
   ...companyProblems,
   ...fileProblems,
   ...uploadProblems,
+  ...orderProblems,
   ...productProblems,
   ...stockProblems,
   ...testProblems,

@@ -1,7 +1,8 @@
 import type { Module } from '../../platform/module';
 import { dispatchAccess } from './access';
+import { dispatchRoutes } from './routes';
 
 export const dispatchModule: Module = {
-  routes: [],
+  routes: dispatchRoutes,
   access: dispatchAccess,
 };

@@ -1,7 +1,9 @@
 import type { Module } from '../../platform/module';
 import { orderAccess } from './access';
+import { orderRoutes } from './routes';
 
 export const orderModule: Module = {
-  routes: [],
+  routes: orderRoutes,
   access: orderAccess,
+  constraints: { orders_number: { code: 'order_number_taken', field: 'number' } },
 };

@@ -1,7 +1,8 @@
 import type { Module } from '../../platform/module';
 import { productionAccess } from './access';
+import { productionRoutes } from './routes';
 
 export const productionModule: Module = {
-  routes: [],
+  routes: productionRoutes,
   access: productionAccess,
 };

@@ -1,0 +1,21 @@
+export const orderProblems = {
+  order_number_taken: 'Another order has this number',
+  order_ended: 'A closed or cancelled order cannot be changed',
+  order_moved: 'Someone else has already moved this order',
+  not_the_next_step: 'An order moves forward one step at a time',
+  only_drafts_deleted: 'Only a draft can be deleted. Cancel the order instead',
+  lines_fixed: 'Lines cannot change once the order is dispatched',
+  line_in_use: '{{product}} has production or a dispatch, so it must stay on the order',
+  below_dispatched: '{{dispatched}} has already left, so the quantity cannot be less',
+  customer_fixed: 'The customer cannot change once goods have left',
+  not_in_production: 'Production can be recorded only while the order is in production or quality check',
+  nothing_produced: 'Enter a good or a rejected quantity',
+  not_dispatchable: 'Goods can leave only once production has started',
+  over_allowance: 'At most {{max}} more can leave, which is 10% over the order',
+  short_needs_admin: 'Only an admin can end an order more than 10% short',
+  short_needs_reason: 'Say why the order ends more than 10% short',
+  failed_test_needs_admin:
+    'The latest dispatch test of {{product}} failed. Retest it, or ask an admin to dispatch',
+  failed_test_needs_reason: 'The latest dispatch test of {{product}} failed. Say why it should leave',
+  entry_already_voided: 'This entry has already been voided',
+} as const;
