@@ -1,9 +1,11 @@
 import type { Module } from '../platform/module';
 import { receiptAccess } from '../platform/receipts/write-once';
+import { accountModule } from './account';
 import { authModule } from './auth';
 import { companyModule } from './company';
 import { dispatchModule } from './dispatches';
 import { documentModule } from './documents';
+import { expenseModule } from './expenses';
 import { filesModule } from './files';
 import { instrumentModule } from './instruments';
 import { memberModule } from './members';
@@ -11,6 +13,7 @@ import { orderModule } from './orders';
 import { partnerModule } from './partners';
 import { productionModule } from './production';
 import { productModule } from './products';
+import { receivableModule } from './receivables';
 import { siteModule } from './sites';
 import { stockModule } from './stock';
 import { uploadModule } from './uploads';
@@ -27,6 +30,9 @@ const areas: Module[] = [
   productModule,
   instrumentModule,
   taskModule,
+  expenseModule,
+  receivableModule,
+  accountModule,
   stockModule,
   orderModule,
   uploadModule,

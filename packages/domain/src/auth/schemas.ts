@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { email, phone } from '../common/contacts';
 import { because, check, report } from '../common/issues';
-import { text } from '../common/schemas';
+import { freeText, text } from '../common/schemas';
 import { toAsciiDigits } from '../common/typed-number';
 import { ROLES } from '../company/permissions';
 import { CODE_DIGITS, contactKind } from './rules';
@@ -65,3 +65,10 @@ export const me = z.object({
 export type Me = z.output<typeof me>;
 
 export const personName = text(100);
+
+export const profileChanges = z.object({ name: personName });
+export type ProfileChanges = z.output<typeof profileChanges>;
+
+/** `confirmation` names the companies that go with the account, as the refusal without it lists them. */
+export const accountDeletion = z.object({ confirmation: freeText(5000).optional() });
+export type AccountDeletion = z.output<typeof accountDeletion>;

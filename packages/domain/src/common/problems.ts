@@ -2,7 +2,9 @@ import { authProblems } from '../auth/problems';
 import { companyProblems } from '../company/problems';
 import { fileProblems } from '../files/problems';
 import { orderProblems } from '../orders/problems';
+import { instrumentProblems } from '../instruments/problems';
 import { productProblems } from '../products/problems';
+import { receivableProblems } from '../receivables/problems';
 import { stockProblems } from '../stock/problems';
 import { uploadProblems } from '../uploads/problems';
 import { testProblems } from '../tests/problems';
@@ -53,6 +55,8 @@ export const problemTexts = {
   ...authProblems,
   ...companyProblems,
   ...fileProblems,
+  ...instrumentProblems,
+  ...receivableProblems,
   ...uploadProblems,
   ...orderProblems,
   ...productProblems,

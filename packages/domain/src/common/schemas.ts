@@ -54,6 +54,7 @@ function decimal(places: number): z.ZodNumber {
 export const signedQuantity = decimal(QUANTITY_PLACES);
 export const quantityOrZero = signedQuantity.min(0);
 export const quantity = signedQuantity.refine((value) => value > 0, because('above_zero'));
+export const paise = z.int().max(NUMBER_LIMIT * 100).refine((value) => value > 0, because('above_zero'));
 export const reading = decimal(READING_PLACES);
 
 const inThisCentury = (value: string): boolean => value.startsWith('20');

@@ -3,13 +3,18 @@ import { z } from 'zod';
 import { personName } from '../auth/schemas';
 import { email, phone } from '../common/contacts';
 import { because } from '../common/issues';
-import { clearable, flag, gstin, id, listQuery, optionalText, storedRecord, text } from '../common/schemas';
+import { clearable, flag, gstin, id, listQuery, optionalText, storedRecord, text, version } from '../common/schemas';
 import { ROLES } from './permissions';
 
 export const MEMBER_STATUSES = ['invited', 'active', 'removed'] as const;
 
-export const newSite = z.object({ id, name: text(100), address: optionalText(500) });
+export const siteFields = z.object({ name: text(100), address: optionalText(500) });
+
+export const newSite = siteFields.extend({ id });
 export type NewSite = z.output<typeof newSite>;
+
+export const siteChanges = siteFields.partial().extend({ version, archived: z.boolean().optional() });
+export type SiteChanges = z.output<typeof siteChanges>;
 
 export const site = storedRecord.extend({
   name: z.string(),
@@ -41,19 +46,21 @@ export const company = z.object({
 });
 export type Company = z.output<typeof company>;
 
-export const newMember = z
-  .object({
-    id,
-    name: personName,
-    email: clearable(email),
-    phone: clearable(phone),
-    role: z.enum(ROLES),
-    siteIds: z.array(id).max(200).optional(),
-    /** Ties a viewer to one customer. */
-    customerId: clearable(id),
-  })
+export const memberFields = z.object({
+  name: personName,
+  role: z.enum(ROLES),
+  siteIds: z.array(id).max(200).optional(),
+  /** Ties a viewer to one customer. */
+  customerId: clearable(id),
+});
+
+export const newMember = memberFields
+  .extend({ id, email: clearable(email), phone: clearable(phone) })
   .refine((body) => !body.email !== !body.phone, { ...because('email_or_phone'), path: ['email'] });
 export type NewMember = z.output<typeof newMember>;
+
+export const memberChanges = memberFields.partial().extend({ version });
+export type MemberChanges = z.output<typeof memberChanges>;
 
 export const member = storedRecord.extend({
   userId: z.guid().nullable(),
@@ -62,7 +69,9 @@ export const member = storedRecord.extend({
   phone: z.string().nullable(),
   role: z.enum(ROLES),
   siteIds: z.array(z.guid()),
+  sites: z.array(site.pick({ id: true, name: true })),
   customerId: z.guid().nullable(),
+  customerName: z.string().nullable(),
   status: z.enum(MEMBER_STATUSES),
 });
 export type Member = z.output<typeof member>;

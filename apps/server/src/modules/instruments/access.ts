@@ -12,8 +12,9 @@ import { calibrations, instruments } from './tables';
 const applyCalibration = ownerFunction(
   'apply_calibration()',
   `returns trigger language plpgsql as $$ begin
-    update instruments set last_calibrated = new.date, cert_path = coalesce(new.cert_path, cert_path), version = version + 1
-      where company_id = new.company_id and id = new.instrument_id and last_calibrated <= new.date;
+    update instruments set last_calibrated = new.date, cert_path = new.cert_path, version = version + 1
+      where company_id = new.company_id and id = new.instrument_id and last_calibrated <= new.date
+        and (last_calibrated, cert_path) is distinct from (new.date, new.cert_path);
     return null;
   end $$`,
 );
@@ -24,6 +25,7 @@ export const instrumentAccess = [
     select: may('instruments.read'),
     insert: `${may('instruments.calibrate')} and by_id = ${CALLER.member} and exists (
       select from instruments where instruments.id = instrument_id and ${atOwnSite('site_id')})`,
+    update: may('instruments.manage'),
   }),
   applyCalibration,
   'create trigger applied after insert on calibrations for each row execute function app.apply_calibration()',

@@ -1,9 +1,10 @@
 import type { Module } from '../../platform/module';
 import { instrumentAccess } from './access';
-import { calibrations, instruments } from './tables';
+import { instrumentRoutes } from './routes';
+import { instruments } from './tables';
 
 export const instrumentModule: Module = {
-  routes: [],
+  routes: instrumentRoutes,
   access: instrumentAccess,
-  fileHolders: [instruments, calibrations],
+  fileHolders: [instruments],
 };

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { createdAt, editableRecord, keyOf, recordKey, reference } from '../../platform/database/columns';
 import { members } from '../members/tables';
@@ -19,6 +19,7 @@ export const instruments = pgTable(
       .notNull()
       .generatedAlwaysAs(sql`last_calibrated + interval_days`),
     certPath: uuid(),
+    archived: boolean().notNull().default(false),
   },
   (table) => [
     keyOf(table),

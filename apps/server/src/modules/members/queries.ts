@@ -10,11 +10,18 @@ import { contactFields } from '../auth/queries';
 import { members } from './tables';
 import { memberNames } from './views';
 
-const { joinedAt: _joinedAt, ...fields } = getTableColumns(members);
+const { joinedAt: _joinedAt, ...columns } = getTableColumns(members);
+const fields = {
+  ...columns,
+  sites: sql<Member['sites']>`(
+    select coalesce(json_agg(json_build_object('id', s.id, 'name', s.name) order by s.name_key), '[]')
+    from sites s where s.id = any(members.site_ids))`,
+  customerName: sql<string | null>`(select p.name from partners p where p.id = members.customer_id)`,
+};
 const byName = keyset('asc', members.name, members.id);
 const namesByName = keyset('asc', memberNames.name, memberNames.id);
 
-function toMember({ contact, ...member }: Omit<typeof members.$inferSelect, 'joinedAt'>): Member {
+function toMember({ contact, ...member }: Omit<Member, 'email' | 'phone'> & { contact: string | null }): Member {
   return { ...member, ...contactFields(contact) };
 }
 

@@ -1,8 +1,8 @@
-import { member, memberName, memberQuery, newMember } from '@factory-ops/domain/company/schemas';
+import { member, memberChanges, memberName, memberQuery, newMember } from '@factory-ops/domain/company/schemas';
 
 import { resource } from '../../platform/http/resource';
 import { getMember, listMembers } from './queries';
-import { inviteMember } from './service';
+import { changeMember, inviteMember, removeMember } from './service';
 
 export const memberRoutes = resource({
   path: '/members',
@@ -11,4 +11,6 @@ export const memberRoutes = resource({
   list: { needs: 'company.read', query: memberQuery, run: listMembers },
   get: { needs: 'company.manage', run: getMember },
   create: { needs: 'company.manage', body: newMember, run: inviteMember },
+  change: { needs: 'company.manage', body: memberChanges, run: changeMember },
+  remove: { needs: 'company.manage', run: removeMember },
 });

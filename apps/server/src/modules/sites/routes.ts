@@ -1,8 +1,8 @@
-import { newSite, site, siteQuery } from '@factory-ops/domain/company/schemas';
+import { newSite, site, siteChanges, siteQuery } from '@factory-ops/domain/company/schemas';
 
 import { resource } from '../../platform/http/resource';
 import { getSite, listSites } from './queries';
-import { createSite } from './service';
+import { changeSite, createSite, removeSite } from './service';
 
 export const siteRoutes = resource({
   path: '/sites',
@@ -11,4 +11,6 @@ export const siteRoutes = resource({
   list: { needs: 'company.read', query: siteQuery, run: listSites },
   get: { needs: 'company.read', run: getSite },
   create: { needs: 'company.manage', body: newSite, run: createSite },
+  change: { needs: 'company.manage', body: siteChanges, run: changeSite },
+  remove: { needs: 'company.manage', run: removeSite },
 });

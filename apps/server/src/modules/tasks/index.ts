@@ -1,4 +1,10 @@
 import type { Module } from '../../platform/module';
 import { taskAccess } from './access';
+import { taskRoutes } from './routes';
 
-export const taskModule: Module = { routes: [], access: taskAccess };
+
+export const taskModule: Module = {
+  routes: taskRoutes,
+  access: taskAccess,
+  
+};

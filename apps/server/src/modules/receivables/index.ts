@@ -1,0 +1,10 @@
+import type { Module } from '../../platform/module';
+import { receivableAccess } from './access';
+import { receivableRoutes } from './routes';
+
+
+export const receivableModule: Module = {
+  routes: receivableRoutes,
+  access: receivableAccess,
+  constraints: { receivables_not_overpaid: { code: 'overpaid_meanwhile', field: 'amountPaise' } },
+};
