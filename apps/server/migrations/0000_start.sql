@@ -84,6 +84,21 @@ CREATE TABLE "documents" (
 	CONSTRAINT "documents_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "expenses" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"site_id" uuid NOT NULL,
+	"person_id" uuid NOT NULL,
+	"amount_paise" bigint NOT NULL,
+	"category" text NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	"receipt_path" uuid,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "expenses_pkey" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "file_links" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
 	"file_id" uuid NOT NULL,
@@ -127,6 +142,7 @@ CREATE TABLE "instruments" (
 	"interval_days" integer NOT NULL,
 	"next_due" date GENERATED ALWAYS AS (last_calibrated + interval_days) STORED NOT NULL,
 	"cert_path" uuid,
+	"archived" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "instruments_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
@@ -277,6 +293,32 @@ CREATE TABLE "recipe_materials" (
 	"position" integer NOT NULL,
 	"quantity" numeric(13, 4) NOT NULL,
 	CONSTRAINT "recipe_materials_pkey" PRIMARY KEY("company_id","product_id","material_id")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"receivable_id" uuid NOT NULL,
+	"amount_paise" bigint NOT NULL,
+	"by_id" uuid NOT NULL,
+	"at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "payments_pkey" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "payments_above_zero" CHECK (amount_paise > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "receivables" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"from_person_id" uuid,
+	"from_site_id" uuid,
+	"to_person_id" uuid,
+	"to_site_id" uuid,
+	"amount_paise" bigint NOT NULL,
+	"received_paise" bigint DEFAULT 0 NOT NULL,
+	"due_date" date NOT NULL,
+	CONSTRAINT "receivables_pkey" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "receivables_not_overpaid" CHECK (received_paise <= amount_paise)
 );
 --> statement-breakpoint
 CREATE TABLE "sites" (
@@ -454,6 +496,8 @@ ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches__site_id" FOREIGN KEY ("comp
 ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches__by_id" FOREIGN KEY ("company_id","by_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dispatches" ADD CONSTRAINT "dispatches__voided_by" FOREIGN KEY ("company_id","voided_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents__uploaded_by" FOREIGN KEY ("company_id","uploaded_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses__site_id" FOREIGN KEY ("company_id","site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "expenses" ADD CONSTRAINT "expenses__person_id" FOREIGN KEY ("company_id","person_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_links" ADD CONSTRAINT "file_links__file_id" FOREIGN KEY ("company_id","file_id") REFERENCES "public"."files"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files__uploaded_by" FOREIGN KEY ("company_id","uploaded_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calibrations" ADD CONSTRAINT "calibrations__instrument_id" FOREIGN KEY ("company_id","instrument_id") REFERENCES "public"."instruments"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -479,6 +523,12 @@ ALTER TABLE "production_materials" ADD CONSTRAINT "production_materials__entry_i
 ALTER TABLE "production_materials" ADD CONSTRAINT "production_materials__material_id" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recipe_materials" ADD CONSTRAINT "recipe_materials__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recipe_materials" ADD CONSTRAINT "recipe_materials__material_id" FOREIGN KEY ("company_id","material_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments__receivable_id" FOREIGN KEY ("company_id","receivable_id") REFERENCES "public"."receivables"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments__by_id" FOREIGN KEY ("company_id","by_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receivables" ADD CONSTRAINT "receivables__from_person_id" FOREIGN KEY ("company_id","from_person_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receivables" ADD CONSTRAINT "receivables__from_site_id" FOREIGN KEY ("company_id","from_site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receivables" ADD CONSTRAINT "receivables__to_person_id" FOREIGN KEY ("company_id","to_person_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receivables" ADD CONSTRAINT "receivables__to_site_id" FOREIGN KEY ("company_id","to_site_id") REFERENCES "public"."sites"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "batch_levels" ADD CONSTRAINT "batch_levels__batch_id" FOREIGN KEY ("company_id","batch_id") REFERENCES "public"."batches"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "batches" ADD CONSTRAINT "batches__product_id" FOREIGN KEY ("company_id","product_id") REFERENCES "public"."products"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "batches" ADD CONSTRAINT "batches__released_by" FOREIGN KEY ("company_id","released_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -513,6 +563,9 @@ CREATE UNIQUE INDEX "dispatches_serial" ON "dispatches" USING btree ("company_id
 CREATE INDEX "dispatches_by_date" ON "dispatches" USING btree ("company_id","date","id");--> statement-breakpoint
 CREATE INDEX "dispatches_by_order" ON "dispatches" USING btree ("company_id","order_id");--> statement-breakpoint
 CREATE INDEX "documents_by_folder" ON "documents" USING btree ("company_id","folder_key","title_key","id");--> statement-breakpoint
+CREATE INDEX "expenses_by_date" ON "expenses" USING btree ("company_id","date","created_at","id");--> statement-breakpoint
+CREATE INDEX "expenses_by_person" ON "expenses" USING btree ("company_id","person_id","date","created_at","id");--> statement-breakpoint
+CREATE INDEX "expenses_by_site" ON "expenses" USING btree ("company_id","site_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "file_links_company_id_record_id_index" ON "file_links" USING btree ("company_id","record_id");--> statement-breakpoint
 CREATE INDEX "calibrations_by_date" ON "calibrations" USING btree ("company_id","instrument_id","date","created_at","id");--> statement-breakpoint
 CREATE INDEX "instruments_by_due" ON "instruments" USING btree ("company_id","next_due","id");--> statement-breakpoint
@@ -538,6 +591,9 @@ CREATE INDEX "production_materials_company_id_material_id_index" ON "production_
 CREATE INDEX "products_by_name" ON "products" USING btree ("company_id","name_key","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_code" ON "products" USING btree ("company_id","code_key");--> statement-breakpoint
 CREATE INDEX "recipe_materials_company_id_material_id_index" ON "recipe_materials" USING btree ("company_id","material_id");--> statement-breakpoint
+CREATE INDEX "payments_company_id_receivable_id_index" ON "payments" USING btree ("company_id","receivable_id");--> statement-breakpoint
+CREATE INDEX "receivables_by_due" ON "receivables" USING btree ("company_id","due_date","id");--> statement-breakpoint
+CREATE INDEX "receivables_owed" ON "receivables" USING btree ("company_id","due_date","id") WHERE received_paise < amount_paise;--> statement-breakpoint
 CREATE UNIQUE INDEX "sites_name" ON "sites" USING btree ("company_id","name_key");--> statement-breakpoint
 CREATE INDEX "batch_levels_in_stock" ON "batch_levels" USING btree ("company_id","product_id","site_id") WHERE quantity > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "batches_number" ON "batches" USING btree ("company_id","product_id","batch_key");--> statement-breakpoint
