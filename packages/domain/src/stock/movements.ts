@@ -35,3 +35,18 @@ export function entryTime(
   }
   return stated < arrival ? stated : arrival;
 }
+
+export function isCustomerReturn({
+  type,
+  disposal,
+}: {
+  type: MovementType;
+  disposal?: Disposal | null;
+}): boolean {
+  return type === 'in' && disposal === 'return';
+}
+
+/** A short name for a record that has no serial number, made from its day and id. */
+export function shortNumber(prefix: string, { id, at }: { id: string; at: string }): string {
+  return `${prefix}-${dayOf(at).slice(2).replaceAll('-', '')}-${id.slice(0, 6).toUpperCase()}`;
+}

@@ -10,6 +10,6 @@ export const stockProblems = {
   level_changed: 'The stock changed while you were counting. Check the count and save again',
   count_matches: 'The count matches the stock, so there is nothing to adjust',
   same_site: 'Choose a different site',
-  disposal_needs_out: 'Only an Out can be a return, scrap or rework',
+  disposal_needs_out: 'Only an Out can be scrap or rework, and an Adjust cannot be a return',
   not_on_hold: 'This batch is not on hold',
 } as const;

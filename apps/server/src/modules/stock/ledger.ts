@@ -18,6 +18,9 @@ export const batchesOfMovement = sql<BatchShare[]>`(
   from movement_batches share join batches b on b.id = share.batch_id
   where share.movement_id = stock_movements.id)`;
 
+export const isReversed = sql<boolean>`coalesce((
+  select true from stock_movements later where later.reverses_id = stock_movements.id), false)`;
+
 /** Holds the stock of these products until the transaction ends. Name all of them at once, or two requests can deadlock. */
 export async function lockStock({ tx }: MemberContext, productIds: string[]): Promise<void> {
   await tx.execute(sql`select app.lock_stock(${sql.param(productIds)})`);
@@ -101,7 +104,7 @@ export async function reverseMovements(
     .select({
       ...getTableColumns(stockMovements),
       batches: batchesOfMovement,
-      reversed: sql<boolean>`exists (select from stock_movements later where later.reverses_id = stock_movements.id)`,
+      reversed: isReversed,
     })
     .from(stockMovements)
     .where(and(chosen, isNull(stockMovements.reversesId)))
