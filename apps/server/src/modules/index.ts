@@ -7,6 +7,7 @@ import { dispatchModule } from './dispatches';
 import { documentModule } from './documents';
 import { expenseModule } from './expenses';
 import { filesModule } from './files';
+import { importModule } from './imports';
 import { instrumentModule } from './instruments';
 import { memberModule } from './members';
 import { orderModule } from './orders';
@@ -14,6 +15,7 @@ import { partnerModule } from './partners';
 import { productionModule } from './production';
 import { productModule } from './products';
 import { receivableModule } from './receivables';
+import { reportModule } from './reports';
 import { siteModule } from './sites';
 import { stockModule } from './stock';
 import { uploadModule } from './uploads';
@@ -40,6 +42,8 @@ const areas: Module[] = [
   productionModule,
   dispatchModule,
   testModule,
+  reportModule,
+  importModule,
 ];
 
 export const modules: Module[] = [...areas, filesModule(areas.flatMap((area) => area.fileHolders ?? []))];

@@ -5,6 +5,9 @@ import { orderProblems } from '../orders/problems';
 import { instrumentProblems } from '../instruments/problems';
 import { productProblems } from '../products/problems';
 import { receivableProblems } from '../receivables/problems';
+import { importProblems } from '../imports/problems';
+import { productProblems } from '../products/problems';
+import { reportProblems } from '../reports/problems';
 import { stockProblems } from '../stock/problems';
 import { uploadProblems } from '../uploads/problems';
 import { testProblems } from '../tests/problems';
@@ -60,6 +63,8 @@ export const problemTexts = {
   ...uploadProblems,
   ...orderProblems,
   ...productProblems,
+  ...importProblems,
+  ...reportProblems,
   ...stockProblems,
   ...testProblems,
 } as const;

@@ -1,0 +1,4 @@
+import type { Module } from '../../platform/module';
+import { importRoutes } from './routes';
+
+export const importModule: Module = { routes: importRoutes, access: [] };

@@ -1,0 +1,18 @@
+export const importProblems = {
+  import_unreadable: 'This file could not be read. Save it as CSV or Excel (.xlsx) and try again',
+  import_too_large: 'An import takes at most {{rows}} rows and {{megabytes}} MB. Split the file',
+  import_no_header: 'No row of headings with a Name column was found. Start from the template',
+  import_no_rows: 'The file has headings, but no rows under them',
+  import_many_sheets: 'Several sheets hold a list ({{sheets}}). Keep one sheet in the file',
+  import_open_quote: 'Row {{row}} has a quotation mark that is not closed',
+  import_column_twice: 'The columns "{{first}}" and "{{second}}" mean the same. Remove or rename one',
+  import_has_problems: 'Nothing was imported. Problems to put right: {{total}}. The first is in row {{row}}',
+  import_needs_site: 'Choose the site that this stock and these limits are for',
+  import_extra_cells: 'This row has more cells than there are headings. Look for a stray comma',
+  import_unknown_product_type: '"{{typed}}" is not a type. Use Raw, Semi-finished or Finished',
+  import_unknown_partner_type: '"{{typed}}" is not a type. Use Supplier, Customer or Both',
+  import_other_unit: 'This is in {{typed}}, but the product is counted in {{unit}}',
+  import_repeated: 'Row {{row}} already has this',
+  import_many_matches: 'Several records have this name. Give the code or GSTIN of the one you mean',
+  import_key_differs: 'A record with this name already has {{stored}} here. Correct one, or use another name',
+} as const;
