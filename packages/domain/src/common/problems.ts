@@ -6,7 +6,6 @@ import { instrumentProblems } from '../instruments/problems';
 import { productProblems } from '../products/problems';
 import { receivableProblems } from '../receivables/problems';
 import { importProblems } from '../imports/problems';
-import { productProblems } from '../products/problems';
 import { reportProblems } from '../reports/problems';
 import { stockProblems } from '../stock/problems';
 import { uploadProblems } from '../uploads/problems';
