@@ -2,12 +2,13 @@ import { dayOf } from '@factory-ops/domain/common/days';
 import type { Page } from '@factory-ops/domain/common/schemas';
 import type { Order, OrderCounts, OrderQuery, OrderSummary } from '@factory-ops/domain/orders/schemas';
 import { ORDER_STATUSES } from '@factory-ops/domain/orders/status';
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, not, or, type SQL, sql } from 'drizzle-orm';
 
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, matching, searching } from '../../platform/database/lists';
 import { found } from '../../platform/database/records';
 import { DISPATCH_JSON } from '../dispatches/queries';
+import { partnerNames } from '../partners/views';
 import { PRODUCTION_JSON } from '../production/queries';
 import { isoTime, jsonList, jsonObject, nameOf, PRODUCT_FIELDS, reasonOf } from './json';
 import { MATERIALS_JSON } from './materials';
@@ -92,6 +93,11 @@ function whether(wanted: boolean | undefined, condition: SQL): SQL | undefined {
   return wanted ? condition : not(condition);
 }
 
+function byNumberOrCustomer(q: string): SQL | undefined {
+  const customers = sql`select id from ${partnerNames} where ${searching(q, partnerNames.nameKey) ?? sql`true`}`;
+  return or(searching(q, orders.numberKey), sql`orders.customer_id in (${customers})`);
+}
+
 export async function listOrders(context: MemberContext, query: OrderQuery): Promise<Page<OrderSummary>> {
   const selection = context.tx.select({ json: summaryJson, cursor: newestFirst.cursor }).from(orders);
   const page = await listPage(selection, newestFirst, query, [
@@ -102,11 +108,7 @@ export async function listOrders(context: MemberContext, query: OrderQuery): Pro
     query.productId
       ? sql`orders.id in (select order_id from order_lines where product_id = ${query.productId})`
       : undefined,
-    searching(
-      query.q,
-      orders.numberKey,
-      sql`(select name_key from app.partner_names where id = orders.customer_id)`,
-    ),
+    query.q ? byNumberOrCustomer(query.q) : undefined,
   ]);
   return { ...page, items: page.items.map(({ json }) => json) };
 }
