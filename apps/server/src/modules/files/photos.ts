@@ -5,15 +5,15 @@ import sharp from 'sharp';
 
 export const THUMBNAIL_TYPE = 'image/jpeg';
 
-/** Enough for a scanned A4 page at 300 dpi. */
-const STORED = { width: 4096, height: 4096, fit: 'inside', withoutEnlargement: true } as const;
+/** Enough to read a scanned A4 page. */
+const STORED = { width: 2000, height: 2000, fit: 'inside', withoutEnlargement: true } as const;
 const THUMBNAIL = { width: 640, height: 640, fit: 'inside', withoutEnlargement: true } as const;
 
 // Each photo is read once, so a cache would only hold memory and open files.
 sharp.cache(false);
 
 /** Decoding takes far more memory than the file's size, so photos wait their turn. */
-const inTurn = pLimit(2);
+const inTurn = pLimit(1);
 
 function refuseAsDamaged(error: Error): never {
   // libvips reports a full disk as a failed write, which is no fault of the photo.
@@ -30,7 +30,12 @@ export async function cleanPhoto(
   const photo = sharp(source, { autoOrient: true, limitInputPixels: false });
   checkPhotoSize(await photo.metadata().catch(refuseAsDamaged));
   return inTurn(async () => {
-    const { size } = await photo.resize(STORED).toFile(targets.photo).catch(refuseAsDamaged);
+    // Optimised coding holds the whole image in memory. Without `force`, a PNG stays a PNG.
+    const { size } = await photo
+      .resize(STORED)
+      .jpeg({ optimiseCoding: false, force: false })
+      .toFile(targets.photo)
+      .catch(refuseAsDamaged);
     await sharp(targets.photo)
       .resize(THUMBNAIL)
       .flatten({ background: 'white' })
