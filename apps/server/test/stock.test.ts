@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { postgresUrl } from './support/databases';
+import { addOrder } from './support/orders';
 import { createFactory } from './support/people';
 import { useServer } from './support/use-server';
 
@@ -249,6 +250,84 @@ test('a count posts the difference, unless the level changed meanwhile', async (
     batchNo: 'T1',
     balance: 12.7,
   });
+});
+
+test('a batch is traced from supplier to customer and back, without what was voided', async () => {
+  const store = await openStore();
+  const { admin, productId, siteId, move, attempt, reverse } = store;
+  const supplier = await store.addPartner({ name: 'Sample Minerals', type: 'supplier' });
+  const emulsion = await store.addProduct({
+    name: 'White emulsion',
+    type: 'finished',
+    unit: 'nos',
+    recipe: { per: 10, materials: [{ productId, quantity: 45 }] },
+  });
+  const order = await addOrder(store, [{ productId: emulsion.id, quantity: 120 }]);
+  const [orderId, lineId] = [order.id, order.lines[0].id];
+  const issued = await move('in', 50, { batchNo: 'T1', partnerId: supplier.id });
+  const used = await move('in', 400, { batchNo: 'T3', partnerId: supplier.id });
+  await move('out', 50, { orderId });
+  await admin.post(`/orders/${orderId}/production`, { siteId, lineId, quantity: 50, batchNo: 'F2' });
+  const dispatch = (quantity) =>
+    admin.post(`/orders/${orderId}/dispatches`, { siteId, lines: [{ lineId, quantity }] });
+  await dispatch(30);
+  await admin.post(`/dispatches/${(await dispatch(5)).id}/void`, { reason: 'Truck came back' });
+
+  const trace = async (batchId, way) =>
+    (await admin.get(`/stock/batches/${batchId}/trace`))[way].map((line) => [
+      line.depth,
+      line.kind,
+      line.quantity,
+      line.kind === 'batch' ? line.batchNo : line.partnerName,
+    ]);
+  const onward = [
+    [1, 'batch', 50, 'F2'],
+    [2, 'dispatched', 30, 'Sample Builders'],
+  ];
+  expect(await trace(used.batches[0].batchId, 'wentTo')).toEqual([[0, 'used', 175, null], ...onward]);
+  expect(await trace(issued.batches[0].batchId, 'wentTo')).toEqual([[0, 'issued', 50, null], ...onward]);
+  const [made] = (await admin.get('/stock/batches?batchNo=f2')).items;
+  expect(await trace(made.id, 'cameFrom')).toEqual([
+    [0, 'made', 50, null],
+    [1, 'batch', 50, 'T1'],
+    [2, 'received', 50, 'Sample Minerals'],
+    [1, 'batch', 175, 'T3'],
+    [2, 'received', 400, 'Sample Minerals'],
+  ]);
+
+  expect(await attempt('out', 1, { productId: emulsion.id, orderId })).toMatchObject(refused('use_dispatch'));
+  const [production] = (await admin.get(`/stock/movements?batchId=${made.id}&type=in`)).items.filter(
+    (movement) => !movement.reversesId,
+  );
+  expect(await reverse(production.id)).toMatchObject(refused('reverse_by_voiding'));
+});
+
+test('To buy adds what orders lack to what is below min, with the last supplier', async () => {
+  const store = await openStore();
+  const { admin, productId, siteId, move, reverse } = store;
+  const pail = await store.addProduct({ name: 'Pail', unit: 'nos' });
+  const emulsion = await store.addProduct({
+    name: 'White emulsion',
+    type: 'finished',
+    recipe: { per: 1, materials: [{ productId, quantity: 3 }] },
+  });
+  const supplier = async (name) => (await store.addPartner({ name, type: 'supplier' })).id;
+  await move('in', 50, { partnerId: await supplier('Sample Minerals') });
+  await reverse((await move('in', 5, { partnerId: await supplier('Entered by mistake') })).id);
+  expect((await admin.get('/stock/to-buy')).items).toEqual([]);
+
+  for (const [id, min] of [
+    [productId, 200],
+    [pail.id, 20],
+    [emulsion.id, 5],
+  ])
+    await admin.put(`/stock/${id}_${siteId}`, { min });
+  await addOrder(store, [{ productId: emulsion.id, quantity: 100 }], 'confirmed');
+  expect((await admin.get('/stock/to-buy')).items).toMatchObject([
+    { productId, shortage: 250, belowMin: 150, quantity: 450, lastSupplier: { name: 'Sample Minerals' } },
+    { productName: 'Pail', shortage: 0, quantity: 20, lastSupplier: null, madeHere: false },
+    { productName: 'White emulsion', madeHere: true },
+  ]);
 });
 
 test('the database keeps the ledger from viewers and other companies, and from being rewritten', async () => {

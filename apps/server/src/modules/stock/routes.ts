@@ -16,6 +16,7 @@ import {
   siteFilter,
   stockLevel,
   stockSummary,
+  toBuyItem,
   transfer,
   withReason,
 } from '@factory-ops/domain/stock/schemas';
@@ -27,6 +28,7 @@ import { releaseBatch } from './holds';
 import { getLevel, getLevelHistory, listLevels, listRecentLevels, setLimits, summarizeStock } from './levels';
 import { getMovement, getTransfer, listMovements } from './queries';
 import { createCount, createMovement, createTransfer, reverseMovement } from './service';
+import { listToBuy } from './to-buy';
 import { traceBatch } from './trace';
 
 const needs = 'stock.read';
@@ -54,6 +56,13 @@ const levelRoutes = [
     needs,
     answer: pageOf(stockLevel),
     handle: listRecentLevels,
+  }),
+  read({
+    path: '/stock/to-buy',
+    summary: 'List what open orders are short of and what is below its min',
+    needs,
+    answer: pageOf(toBuyItem),
+    handle: async (context) => ({ items: await listToBuy(context), nextCursor: null }),
   }),
   read({
     path: '/stock/:id',
