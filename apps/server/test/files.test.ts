@@ -7,7 +7,7 @@ import { MAX_FILE_BYTES } from '@factory-ops/domain/files/rules';
 import sharp from 'sharp';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 
-import { formWith, plainImage, sendPhoto } from './support/files';
+import { formWith, plainImage } from './support/files';
 import { createFactory } from './support/people';
 import { useServer } from './support/use-server';
 

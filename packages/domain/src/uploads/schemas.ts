@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { MAX_COMMENT_LENGTH, MAX_PHOTOS } from './rules';
 import { because } from '../common/issues';
 import { day, freeText, id, instant, listQuery, storedRecord, text, version } from '../common/schemas';
 import { filePath } from '../files/schemas';
-import { MAX_COMMENT_LENGTH, MAX_PHOTOS } from './rules';
 
 export const uploadFields = z.object({
   siteId: id,

@@ -1,5 +1,5 @@
-import { CALLER, may, readAndManage, tableAccess } from '../../platform/database/policies';
 import { documents } from './tables';
+import { CALLER, may, readAndManage, tableAccess } from '../../platform/database/policies';
 
 const UPLOADER = `${may('documents.upload')} and uploaded_by = ${CALLER.member}`;
 

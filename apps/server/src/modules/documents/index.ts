@@ -1,7 +1,7 @@
-import type { Module } from '../../platform/module';
 import { documentAccess } from './access';
 import { documentRoutes } from './routes';
 import { documents } from './tables';
+import type { Module } from '../../platform/module';
 
 export const documentModule: Module = {
   routes: documentRoutes,

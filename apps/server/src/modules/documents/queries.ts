@@ -3,11 +3,11 @@ import type { ListQuery, Page } from '@factory-ops/domain/common/schemas';
 import type { DocumentFolder, DocumentQuery, FiledDocument } from '@factory-ops/domain/documents/schemas';
 import { count, eq, getTableColumns, sql } from 'drizzle-orm';
 
+import { documents } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, matching, searching } from '../../platform/database/lists';
 import { found } from '../../platform/database/records';
 import { memberNames } from '../members/views';
-import { documents } from './tables';
 
 const { folderKey, titleKey, ...columns } = getTableColumns(documents);
 const fields = { ...columns, uploadedByName: memberNames.name };

@@ -7,10 +7,10 @@ import {
   newDocument,
 } from '@factory-ops/domain/documents/schemas';
 
-import { resource } from '../../platform/http/resource';
-import { read } from '../../platform/http/routes';
 import { getDocument, listDocuments, listFolders } from './queries';
 import { changeDocument, createDocument, removeDocument } from './service';
+import { resource } from '../../platform/http/resource';
+import { read } from '../../platform/http/routes';
 
 export const documentRoutes = [
   ...resource({

@@ -4,11 +4,11 @@ import { mayDeleteDocument } from '@factory-ops/domain/documents/rules';
 import type { DocumentChanges, NewDocument } from '@factory-ops/domain/documents/schemas';
 import { and, eq, ne } from 'drizzle-orm';
 
+import { getDocument } from './queries';
+import { documents } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { found, lockRecord } from '../../platform/database/records';
 import { holdFiles, ownFiles } from '../files/links';
-import { getDocument } from './queries';
-import { documents } from './tables';
 
 /** Where a document is filed. "safety" goes into an existing "Safety", and takes its spelling. */
 async function placeOf(

@@ -1,7 +1,7 @@
 import { getTableName, type Table } from 'drizzle-orm';
 
-import { CALLER, may, narrowView, tableAccess } from '../../platform/database/policies';
 import { fileLinks, files } from './tables';
+import { CALLER, may, narrowView, tableAccess } from '../../platform/database/policies';
 
 export function fileAccess(holders: Table[]): string[] {
   const own = `uploaded_by = ${CALLER.member}`;

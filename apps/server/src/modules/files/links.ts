@@ -2,8 +2,8 @@ import { Refusal } from '@factory-ops/domain/common/refusal';
 import { isPhoto } from '@factory-ops/domain/files/rules';
 import { and, eq, getTableName, inArray, notInArray, type Table } from 'drizzle-orm';
 
-import type { MemberContext } from '../../platform/context';
 import { fileLinks, files } from './tables';
+import type { MemberContext } from '../../platform/context';
 
 export type FileRow = typeof files.$inferSelect;
 

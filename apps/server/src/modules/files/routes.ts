@@ -3,10 +3,10 @@ import { isPhoto } from '@factory-ops/domain/files/rules';
 import { fileParams, filePath, fileQuery, storedFile } from '@factory-ops/domain/files/schemas';
 import contentDisposition from 'content-disposition';
 
-import { custom, inScope } from '../../platform/http/routes';
 import { THUMBNAIL_TYPE } from './photos';
 import { acceptFile, getFile } from './service';
 import { thumbnailKeyOf } from './store-keys';
+import { custom, inScope } from '../../platform/http/routes';
 
 export const fileRoutes = [
   custom({

@@ -10,16 +10,16 @@ import type { StoredFile } from '@factory-ops/domain/files/schemas';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 
-import type { MemberContext } from '../../platform/context';
-import { found } from '../../platform/database/records';
-import type { FileStore } from '../../platform/file-store/file-store';
-import { applyOnce, inScope } from '../../platform/http/routes';
 import { sniffType } from './file-type';
 import type { FileRow } from './links';
 import { cleanPhoto } from './photos';
 import { type Received, receiveFile } from './receive';
 import { storeKeysOf, thumbnailKeyOf } from './store-keys';
 import { files } from './tables';
+import type { MemberContext } from '../../platform/context';
+import { found } from '../../platform/database/records';
+import type { FileStore } from '../../platform/file-store/file-store';
+import { applyOnce, inScope } from '../../platform/http/routes';
 
 type Stored = Pick<FileRow, 'storeKey' | 'name' | 'mime' | 'sizeBytes'>;
 

@@ -1,5 +1,5 @@
-import { atOwnSite, CALLER, may, tableAccess } from '../../platform/database/policies';
 import { uploadComments, uploads } from './tables';
+import { atOwnSite, CALLER, may, tableAccess } from '../../platform/database/policies';
 
 const AUTHOR = `${may('uploads.post')} and author_id = ${CALLER.member}`;
 const AUTHOR_OR_ADMIN = `${may('uploads.manage')} or (${AUTHOR})`;

@@ -1,14 +1,14 @@
 import type { ListQuery, Page } from '@factory-ops/domain/common/schemas';
 import type { Upload, UploadComment, UploadQuery } from '@factory-ops/domain/uploads/schemas';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
+import { uploadComments, uploads } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, matching, searching, within } from '../../platform/database/lists';
 import { found } from '../../platform/database/records';
 import { memberNames } from '../members/views';
 import { orders } from '../orders/tables';
 import { siteNames } from '../sites/views';
-import { uploadComments, uploads } from './tables';
 
 const newestFirst = keyset('desc', uploads.date, uploads.at, uploads.id);
 // By arrival, so that a comment which waited offline is not lost among those already read.
@@ -34,6 +34,13 @@ function selectUploads({ tx }: MemberContext) {
 
 export function listUploads(context: MemberContext, query: UploadQuery): Promise<Page<Upload>> {
   return listPage(selectUploads(context), newestFirst, query, [
+    // The policy says the same, but in a form that cannot use the index by order.
+    context.customerId
+      ? inArray(
+          uploads.orderId,
+          context.tx.select({ id: orders.id }).from(orders).where(eq(orders.customerId, context.customerId)),
+        )
+      : undefined,
     matching(uploads.siteId, query.siteId),
     matching(uploads.orderId, query.orderId),
     matching(uploads.authorId, query.authorId),

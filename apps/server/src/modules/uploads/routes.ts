@@ -9,10 +9,10 @@ import {
   uploadQuery,
 } from '@factory-ops/domain/uploads/schemas';
 
-import { resource } from '../../platform/http/resource';
-import { read, write } from '../../platform/http/routes';
 import { getComment, getUpload, listComments, listUploads } from './queries';
 import { addComment, changeUpload, createUpload, removeComment, removeUpload } from './service';
+import { resource } from '../../platform/http/resource';
+import { read, write } from '../../platform/http/routes';
 
 const comments = { path: '/uploads/:id/comments', params: idParams };
 

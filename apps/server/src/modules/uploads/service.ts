@@ -4,12 +4,12 @@ import { mayDelete } from '@factory-ops/domain/uploads/rules';
 import type { NewUpload, NewUploadComment, UploadChanges } from '@factory-ops/domain/uploads/schemas';
 import { eq } from 'drizzle-orm';
 
+import { getComment, getUpload } from './queries';
+import { uploadComments, uploads } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { lockRecord } from '../../platform/database/records';
 import { holdFiles, requirePhotos } from '../files/links';
 import { requireWritableSite } from '../sites/service';
-import { getComment, getUpload } from './queries';
-import { uploadComments, uploads } from './tables';
 
 /** A phone's clock may run ahead, but nothing was written after it arrived. */
 function signature({ memberId, now }: MemberContext, at: string | undefined) {
