@@ -1,4 +1,4 @@
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
@@ -52,6 +52,11 @@ const CATALOGUE = [
   'गेरू|RM-9|raw|Pigment|kg|3.125|1|10',
   'Primer base|SF-2|semi_finished|Base|L',
 ];
+async function workbookWith(pattern, replacement) {
+  const parts = unzipSync(await writeExcelFile(AS_CELLS).toBuffer());
+  const sheet = 'xl/worksheets/sheet1.xml';
+  return zipSync({ ...parts, [sheet]: strToU8(strFromU8(parts[sheet]).replace(pattern, replacement)) });
+}
 const placesOf = ({ problems }) => problems.map(({ row, column, code }) => [row, column, code]);
 
 describe('products', () => {
@@ -138,6 +143,14 @@ Shifted, 20 L,,raw,kg,1,2,3`;
     expect(await catalogueOf(admin)).toEqual(['Talc|T-1|raw||kg']);
   });
 
+  test("a formula's error is not read as a blank", async () => {
+    const { admin } = await createFactory(server);
+    const file = await workbookWith(/<c r="F2".*?<\/c>/, '<c r="F2" t="e"><v>#REF!</v></c>');
+    expect(placesOf((await send(admin, 'products?dryRun=true', file)).body)).toEqual([
+      [2, 'Opening stock', 'not_a_number'],
+    ]);
+  });
+
   test('stock needs its site named where there are several', async () => {
     const { admin } = await createFactory(server);
     const depot = await admin.post('/sites', { name: 'Depot' });
@@ -197,6 +210,10 @@ test('a file that cannot be imported is refused with its reason', async () => {
     ['Name,Unit\n"Talc,kg\nChalk,kg', 'import_open_quote'],
     ['Name,Min,min\nTalc,1,2', 'import_column_twice'],
     [`Name\n${'Talc\n'.repeat(20_001)}`, 'import_too_large'],
+    [
+      await workbookWith('</sheetData>', '<row r="50000"><c r="XFD50000"><v>1</v></c></row>$&'),
+      'import_too_large',
+    ],
     [Buffer.alloc(6 * 1024 * 1024, 'a'), 'import_too_large'],
     [zipSync({ 'sheet.xml': new Uint8Array(31 * 1024 * 1024) }, { level: 1 }), 'import_too_large'],
   ]) {

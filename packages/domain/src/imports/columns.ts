@@ -20,7 +20,7 @@ export const PRODUCT_HEADINGS = {
   opening: ['Opening stock', 'Opening qty', 'Opening quantity', 'Opening balance', 'Opening', 'Current stock', 'On hand', 'Stock', 'Quantity', 'Qty', 'Closing stock', 'Closing qty', 'Closing balance', 'शुरुआती स्टॉक', 'स्टॉक', 'मात्रा'],
   min: ['Min', 'Minimum', 'Min stock', 'Minimum stock', 'Min qty', 'Minimum quantity', 'Min level', 'Minimum level', 'Reorder level', 'न्यूनतम'],
   max: ['Max', 'Maximum', 'Max stock', 'Maximum stock', 'Max qty', 'Maximum quantity', 'Max level', 'Maximum level', 'अधिकतम'],
-  description: ['Description', 'Item description', 'Details', 'Remarks', 'विवरण'],
+  description: ['Description', 'Item description', 'विवरण'],
 } as const;
 export type ProductField = keyof typeof PRODUCT_HEADINGS;
 

@@ -19,7 +19,9 @@ function readPartner(
   const type = stored && listedAs && stored.type !== listedAs ? 'both' : listedAs;
   const materials =
     cells.materials?.split(/[,;|]/).filter((material) => material.trim()) ?? stored?.materials;
-  const checked = check(partnerFields, { ...stored, ...cells, type, materials });
+  // A spreadsheet that took the phone for a number may have given it decimals.
+  const typedPhone = cells.phone?.replace(/^(\d{10,})\.0+$/, '$1') ?? stored?.phone;
+  const checked = check(partnerFields, { ...stored, ...cells, type, materials, phone: typedPhone });
 
   const problems: FieldProblems<PartnerField> = Object.fromEntries(
     Object.entries(checked.problems ?? {}).map(([path, problem]) => [path.split('.')[0], problem]),

@@ -1,3 +1,5 @@
+import Big from 'big.js';
+
 import { QUANTITY_PLACES } from '../common/decimal';
 import { nameKey } from '../common/names';
 import { parseTypedNumber, type TypedNumber } from '../common/typed-number';
@@ -45,12 +47,11 @@ export function isSameUnit(first: string, second: string): boolean {
 }
 
 const NUMBER_THEN_UNIT = /^([+−-]?[\d०-९.,]+) ?(\p{L}.*)$/u;
-const EXPONENT = /^e[+-]?\d/i;
+const SCIENTIFIC = /^-?\d+(\.\d+)?e[+-]?\d{1,2}$/i;
 
 /** Reads "1,200.50 Kgs" as a number and the unit after it. */
 export function readQuantity(cell: string): TypedNumber & { unit?: string } {
-  const [, number, unit] = NUMBER_THEN_UNIT.exec(cell) ?? [];
-  if (number === undefined || unit === undefined || EXPONENT.test(unit))
-    return parseTypedNumber(cell, QUANTITY_PLACES);
-  return { ...parseTypedNumber(number, QUANTITY_PLACES), unit: unitOf(unit) };
+  if (SCIENTIFIC.test(cell)) return parseTypedNumber(Big(cell).toFixed(), QUANTITY_PLACES);
+  const [, number = cell, unit] = NUMBER_THEN_UNIT.exec(cell) ?? [];
+  return { ...parseTypedNumber(number, QUANTITY_PLACES), unit: unit && unitOf(unit) };
 }

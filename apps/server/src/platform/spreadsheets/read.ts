@@ -2,7 +2,7 @@ import { Refusal } from '@factory-ops/domain/common/refusal';
 import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from '@factory-ops/domain/imports/columns';
 import { type Grid, HEADER_SEARCH_ROWS } from '@factory-ops/domain/imports/table';
 import chardet from 'chardet';
-import { unzipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -17,7 +17,10 @@ const SEPARATORS = [',', ';', '\t', '|'];
 // Room for titles, empty rows and totals.
 const MAX_LINES = 3 * MAX_IMPORT_ROWS;
 const MAX_UNPACKED_BYTES = 30 * 1024 * 1024;
+const MAX_CELLS = 2_000_000;
 const EXCEL_DIGITS = 15;
+const FILLED_CELL = /<(?:\w+:)?c [^<>]{0,99}?\br="([A-Z]{1,3})(\d+)"[^<>/]{0,99}>/g;
+const ERROR_CELL = /(<(?:\w+:)?c [^<>]{0,99}?\bt=)"e"/g;
 
 export function tooLarge(): Refusal {
   const params = { rows: MAX_IMPORT_ROWS, megabytes: MAX_IMPORT_MEGABYTES };
@@ -36,18 +39,44 @@ function readCsv(bytes: Buffer, score: (top: Grid) => number): Grid {
   return data;
 }
 
-async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+/** The reader pads every row to the widest, so two far-flung cells could fill the memory. */
+function paddedCellCount(sheetXml: string): number {
+  let [rows, columns] = [0, 0];
+  for (const [, letters = '', row] of sheetXml.matchAll(FILLED_CELL)) {
+    rows = Math.max(rows, Number(row));
+    columns = Math.max(
+      columns,
+      [...letters].reduce((column, letter) => column * 26 + parseInt(letter, 36) - 9, 0),
+    );
+  }
+  return rows * columns;
+}
+
+/** Checks the sizes, and turns errors such as #REF! into text, since the reader would pass them off as blanks. */
+function vettedWorkbook(bytes: Buffer): Buffer {
   let unpacked = 0;
-  unzipSync(bytes, {
-    filter: ({ originalSize }) => {
+  const parts = unzipSync(bytes, {
+    filter: ({ name, originalSize }) => {
+      if (!/\.(xml|rels)$/.test(name)) return false;
       unpacked += originalSize;
-      return false;
+      if (unpacked > MAX_UNPACKED_BYTES) throw tooLarge();
+      return true;
     },
   });
-  if (unpacked > MAX_UNPACKED_BYTES) throw tooLarge();
+  let cells = 0;
+  for (const [name, part] of Object.entries(parts)) {
+    const xml = strFromU8(part);
+    cells += paddedCellCount(xml);
+    parts[name] = strToU8(xml.replace(ERROR_CELL, '$1"str"'));
+  }
+  if (cells > MAX_CELLS) throw tooLarge();
+  return Buffer.from(zipSync(parts, { level: 0 }));
+}
+
+async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   // Excel shows 15 digits, and stores the residue of a formula beyond them.
   const parseNumber = (stored: string): number => Number(Number(stored).toPrecision(EXCEL_DIGITS));
-  const sheets = await readExcelFile(bytes, { parseNumber });
+  const sheets = await readExcelFile(vettedWorkbook(bytes), { parseNumber });
   return sheets.map(({ sheet, data }) => ({
     name: sheet,
     grid: data.map((row) =>
