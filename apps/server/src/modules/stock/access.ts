@@ -54,6 +54,14 @@ const openStock = ownerFunction(
   end $$`,
 );
 
+// Plans made while a company had few products walk all of them for each lookup, until statistics replace them.
+const recountProducts = ownerFunction(
+  'recount_products()',
+  `returns void language plpgsql as $$ begin
+    if ${may('products.manage')} then analyze (skip_locked) products (company_id, id); end if;
+  end $$`,
+);
+
 export const stockAccess = [
   tableAccess(stockLevels, balances),
   tableAccess(batches, balances),
@@ -65,4 +73,5 @@ export const stockAccess = [
   }),
   lockStock,
   openStock,
+  recountProducts,
 ];

@@ -3,7 +3,7 @@ import { nameKey } from '@factory-ops/domain/common/names';
 import type { Page } from '@factory-ops/domain/common/schemas';
 import { holdReasons } from '@factory-ops/domain/stock/holds';
 import type { Batch, BatchQuery } from '@factory-ops/domain/stock/schemas';
-import { and, eq, inArray, isNotNull, not, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, not, sql } from 'drizzle-orm';
 
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, matching, searching } from '../../platform/database/lists';
@@ -47,19 +47,18 @@ function toBatch({ stored, releasedByName, ...row }: BatchRow): Batch {
 
 /** With `siteId`, the batches that are in stock there. */
 export async function listBatches({ tx }: MemberContext, query: BatchQuery): Promise<Page<Batch>> {
-  const inStock = inArray(
-    batches.id,
-    tx
-      .select({ id: batchLevels.batchId })
-      .from(batchLevels)
-      .where(
-        and(
-          sql`${batchLevels.quantity} > 0`,
-          matching(batchLevels.productId, query.productId),
-          matching(batchLevels.siteId, query.siteId),
-        ),
+  const live = tx
+    .select({ id: batchLevels.batchId })
+    .from(batchLevels)
+    .where(
+      and(
+        sql`${batchLevels.quantity} > 0`,
+        matching(batchLevels.productId, query.productId),
+        matching(batchLevels.siteId, query.siteId),
       ),
-  );
+    );
+  // As an array, the few live batches lead the search instead of filtering all the used-up ones.
+  const inStock = sql`(${batches.id} = any(array${live}))`;
   const page = await listPage(
     tx
       .select({ ...fields, cursor: newestFirst.cursor })

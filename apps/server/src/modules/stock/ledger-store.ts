@@ -7,6 +7,9 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../platform/context';
 import { type Entry, type LocalShortage, namedBatches, type OpenLevel, type Posting } from './posting';
 
+/** A group this large comes from an import, which may have just added its products. */
+const MANY_LEVELS = 500;
+
 export interface Source {
   kind: SourceKind;
   id: string;
@@ -32,6 +35,7 @@ export async function openLevels({ tx }: MemberContext, entries: Entry[]): Promi
       wanted.set(levelId(key), level);
     }
   }
+  if (wanted.size > MANY_LEVELS) await tx.execute(sql`select app.recount_products()`);
   const { rows } = await tx.execute<{ levels: FoundLevel[] }>(
     sql`select app.open_stock(${JSON.stringify([...wanted.values()])}) as levels`,
   );
