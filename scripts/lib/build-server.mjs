@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { build } from 'esbuild';
@@ -9,11 +9,14 @@ import { ROOT } from './run.mjs';
 export async function bundleServer() {
   const folder = path.join(ROOT, 'apps/server');
   const { dependencies } = JSON.parse(readFileSync(path.join(folder, 'package.json'), 'utf8'));
+  rmSync(path.join(folder, 'dist'), { recursive: true, force: true });
   await build({
     absWorkingDir: folder,
     entryPoints: ['src/main.ts'],
     outdir: 'dist',
     bundle: true,
+    // What the source imports late is loaded late.
+    splitting: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',

@@ -1,9 +1,10 @@
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import { findOnPath, installFromDebian, isRoot } from './run.mjs';
 
@@ -36,15 +37,15 @@ export async function startPostgres() {
   const idOf = (flag) => Number(execFileSync('id', [flag, 'nobody']));
   const user = isRoot ? { uid: idOf('-u'), gid: idOf('-g') } : {};
   if (isRoot) chownSync(folder, user.uid, user.gid);
-  const call = (program, ...args) =>
-    execFileSync(path.join(programs, program), ['-D', path.join(folder, 'data'), ...args], {
-      ...user,
-      cwd: folder,
-    });
+  const command = (program, ...args) => [
+    path.join(programs, program),
+    ['-D', path.join(folder, 'data'), ...args],
+    { ...user, cwd: folder },
+  ];
 
   const port = await freePort();
   const control = (...args) =>
-    call(
+    command(
       'pg_ctl',
       '-l',
       path.join(folder, 'log'),
@@ -53,14 +54,18 @@ export async function startPostgres() {
       '-w',
       ...args,
     );
-  call('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C', '--no-sync');
-  control('start');
+  const call = promisify(execFile);
+  await call(
+    ...command('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C', '--no-sync'),
+  );
+  await call(...control('start'));
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     programs,
-    control,
+    /** Stops it as a crash would, with no checkpoint, and starts it again. */
+    crash: () => call(...control('-m', 'immediate', 'restart')),
     stop() {
-      control('-m', 'immediate', 'stop');
+      execFileSync(...control('-m', 'immediate', 'stop'));
       rmSync(folder, { recursive: true });
     },
   };

@@ -403,6 +403,17 @@ CREATE TABLE "stock_movements" (
 	CONSTRAINT "stock_movements_pkey" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "discarded_files" (
+	"store_key" text PRIMARY KEY NOT NULL,
+	"mime" text NOT NULL,
+	"discarded_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "storage_use" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"bytes" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "assignments" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company', true), '')::uuid NOT NULL,
 	"task_id" uuid NOT NULL,

@@ -15,6 +15,7 @@ import { secretOf, signerFor } from './platform/signer';
 
 /** Beside both `src/` and the built `dist/`. */
 export const MIGRATIONS_FOLDER = path.join(import.meta.dirname, '../migrations');
+export const WEB_ROOT = path.join(import.meta.dirname, '../../mobile/dist');
 
 /** A step of the start that can fail only because of the named setting. */
 export async function blaming<Result>(

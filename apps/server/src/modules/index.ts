@@ -3,12 +3,14 @@ import { receiptAccess } from '../platform/receipts/write-once';
 import { accountModule } from './account';
 import { authModule } from './auth';
 import { companyModule } from './company';
+import { companyExportModule } from './company-export';
 import { dispatchModule } from './dispatches';
 import { documentModule } from './documents';
 import { expenseModule } from './expenses';
 import { filesModule } from './files';
 import { importModule } from './imports';
 import { instrumentModule } from './instruments';
+import { invitationModule } from './invitations';
 import { memberModule } from './members';
 import { orderModule } from './orders';
 import { partnerModule } from './partners';
@@ -18,6 +20,7 @@ import { receivableModule } from './receivables';
 import { reportModule } from './reports';
 import { siteModule } from './sites';
 import { stockModule } from './stock';
+import { storageModule } from './storage';
 import { uploadModule } from './uploads';
 import { taskModule } from './tasks';
 import { testModule } from './tests';
@@ -28,6 +31,9 @@ const areas: Module[] = [
   companyModule,
   siteModule,
   memberModule,
+  invitationModule,
+  companyExportModule,
+  storageModule,
   partnerModule,
   productModule,
   instrumentModule,

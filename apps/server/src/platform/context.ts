@@ -2,6 +2,7 @@ import { Refusal } from '@factory-ops/domain/common/refusal';
 import { can, type Permission, type Role } from '@factory-ops/domain/company/permissions';
 import pg from 'pg';
 
+import { SNAPSHOT } from './database/catalogue';
 import type { Database, Transaction } from './database/database';
 import { APP_ROLE } from './database/policies';
 import type { Delivery } from './delivery/delivery';
@@ -52,25 +53,34 @@ export type Scope<Context> = <Result>(
 
 /** One transaction under the policies, for a signed-in user who may have no company. */
 export const asUser: Scope<UserContext> = (services, caller, work) =>
-  enter(services, { ...caller, companyId: NO_COMPANY }, work);
+  entering('')(services, { ...caller, companyId: NO_COMPANY }, work);
 
 /** One transaction under the policies, with the role that the member has at this moment. */
-export const asMember: Scope<MemberContext> = (services, caller, work) =>
-  enter(services, caller, (context) => {
-    if (!context.memberId) throw new Refusal('not_a_member');
-    return work(context);
-  });
+export const asMember = memberScope('');
 
-const enter: Scope<MemberContext> = (services, { sessionId, companyId }, work) => {
-  const company = companyId === undefined ? 'null' : pg.escapeLiteral(companyId);
-  return services.database.transaction(
-    (tx, [identity]) => {
-      if (!identity) throw new Refusal('signed_out');
-      return work({ ...identity, tx, services, sessionId, now: services.clock() } as MemberContext);
-    },
-    `set local role ${APP_ROLE}; select * from app.enter(${pg.escapeLiteral(sessionId)}, ${company})`,
-  );
-};
+/** The same, for a long read that must see every table as of one moment. */
+export const asMemberInSnapshot = memberScope(SNAPSHOT);
+
+function memberScope(opening: string): Scope<MemberContext> {
+  return (services, caller, work) =>
+    entering(opening)(services, caller, (context) => {
+      if (!context.memberId) throw new Refusal('not_a_member');
+      return work(context);
+    });
+}
+
+function entering(opening: string): Scope<MemberContext> {
+  return (services, { sessionId, companyId }, work) => {
+    const company = companyId === undefined ? 'null' : pg.escapeLiteral(companyId);
+    return services.database.transaction(
+      (tx, [identity]) => {
+        if (!identity) throw new Refusal('signed_out');
+        return work({ ...identity, tx, services, sessionId, now: services.clock() } as MemberContext);
+      },
+      `${opening} set local role ${APP_ROLE}; select * from app.enter(${pg.escapeLiteral(sessionId)}, ${company})`,
+    );
+  };
+}
 
 export function requirePermission({ role }: MemberContext, permission: Permission): void {
   if (!can(role, permission)) throw new Refusal('forbidden');

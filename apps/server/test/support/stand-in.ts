@@ -35,7 +35,10 @@ function checkedAnswer({ schema }) {
 }
 
 /** The real server on an in-memory database, with a clock that can be set and a switch for faults. */
-export async function startStandIn({ webRoot }: { webRoot?: string } = {}) {
+export async function startStandIn({
+  webRoot,
+  environment,
+}: { webRoot?: string; environment?: Record<string, string> } = {}) {
   const folder = mkdtempSync(path.join(tmpdir(), 'factory-ops-test-'));
   const codes = new Map<string, string>();
   const faults: Fault[] = [];
@@ -46,7 +49,7 @@ export async function startStandIn({ webRoot }: { webRoot?: string } = {}) {
     sendCode: async (contact, code) => void codes.set(contact, code),
   };
   const services = {
-    settings: readSettings({ DATA_DIR: folder }),
+    settings: readSettings({ ...environment, DATA_DIR: folder }),
     database: await openTestDatabase(),
     files: diskStore(folder),
     delivery: { email: carrier, phone: carrier } as Delivery,

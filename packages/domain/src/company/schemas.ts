@@ -3,7 +3,17 @@ import { z } from 'zod';
 import { personName } from '../auth/schemas';
 import { email, phone } from '../common/contacts';
 import { because } from '../common/issues';
-import { clearable, flag, gstin, id, listQuery, optionalText, storedRecord, text, version } from '../common/schemas';
+import {
+  clearable,
+  flag,
+  gstin,
+  id,
+  listQuery,
+  optionalText,
+  storedRecord,
+  text,
+  version,
+} from '../common/schemas';
 import { ROLES } from './permissions';
 
 export const MEMBER_STATUSES = ['invited', 'active', 'removed'] as const;
@@ -62,7 +72,16 @@ export type NewMember = z.output<typeof newMember>;
 export const memberChanges = memberFields.partial().extend({ version });
 export type MemberChanges = z.output<typeof memberChanges>;
 
+/** How an invite was told: `none` where the server has no way to reach that contact. */
+export const invitation = z.enum(['email', 'sms', 'none', 'failed']);
+export type Invitation = z.output<typeof invitation>;
+export const invitationSent = z.object({ invitation });
+
+export const exportQuery = z.object({ files: flag.default(true) });
+
 export const member = storedRecord.extend({
+  /** Only in the first answer to an invite. */
+  invitation: invitation.optional(),
   userId: z.guid().nullable(),
   name: z.string(),
   email: z.string().nullable(),

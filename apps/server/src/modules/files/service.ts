@@ -20,6 +20,7 @@ import type { MemberContext } from '../../platform/context';
 import { found } from '../../platform/database/records';
 import type { FileStore } from '../../platform/file-store/file-store';
 import { applyOnce, inScope } from '../../platform/http/routes';
+import { requireQuota } from '../storage/quota';
 
 type Stored = Pick<FileRow, 'storeKey' | 'name' | 'mime' | 'sizeBytes'>;
 
@@ -74,7 +75,9 @@ export async function acceptFile(request: FastifyRequest): Promise<StoredFile> {
   try {
     const source = path.join(scratch, 'file');
     const received = await receiveFile(request, source);
-    const companyId = await inScope(request, 'files.upload', async (context) => context.companyId);
+    const companyId = await inScope(request, 'files.upload', (context) =>
+      requireQuota(context, received).then(() => context.companyId),
+    );
     const stored = await putInStore(
       request.server.services.files,
       `${companyId}/${randomUUID()}`,

@@ -1,6 +1,13 @@
-import { member, memberChanges, memberName, memberQuery, newMember } from '@factory-ops/domain/company/schemas';
+import {
+  member,
+  memberChanges,
+  memberName,
+  memberQuery,
+  newMember,
+} from '@factory-ops/domain/company/schemas';
 
 import { resource } from '../../platform/http/resource';
+import { withInvitation } from '../invitations/service';
 import { getMember, listMembers } from './queries';
 import { changeMember, inviteMember, removeMember } from './service';
 
@@ -10,7 +17,7 @@ export const memberRoutes = resource({
   record: member.or(memberName),
   list: { needs: 'company.read', query: memberQuery, run: listMembers },
   get: { needs: 'company.manage', run: getMember },
-  create: { needs: 'company.manage', body: newMember, run: inviteMember },
+  create: { needs: 'company.manage', body: newMember, run: inviteMember, afterCommit: withInvitation },
   change: { needs: 'company.manage', body: memberChanges, run: changeMember },
   remove: { needs: 'company.manage', run: removeMember },
 });

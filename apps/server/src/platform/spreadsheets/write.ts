@@ -30,7 +30,13 @@ const FORMULA_START = /^[=+\-@\t\r]/;
 
 const csvOf = (rows: SheetRow[]): string => `${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`;
 
-async function* csvChunks({ columns, pages }: SheetFile): AsyncGenerator<string> {
+export async function* csvChunks({
+  columns,
+  pages,
+}: {
+  columns: Pick<SheetColumn, 'heading'>[];
+  pages: SheetFile['pages'];
+}): AsyncGenerator<string> {
   yield BYTE_ORDER_MARK + csvOf([columns.map(({ heading }) => heading)]);
   for await (const rows of pages) if (rows.length > 0) yield csvOf(rows);
 }
