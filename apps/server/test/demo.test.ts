@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { PEOPLE } from '../src/demo/catalogue';
-import { seedDemo } from '../src/demo/seed';
 import { signIn } from './support/people';
 import { useServer } from './support/use-server';
+import { PEOPLE } from '../src/demo/catalogue';
+import { seedDemo } from '../src/demo/seed';
 
 const server = await useServer();
 

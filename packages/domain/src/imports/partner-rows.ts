@@ -1,10 +1,10 @@
-import { check } from '../common/issues';
-import type { PartnerType } from '../partners/rules';
-import { type Partner, partnerFields } from '../partners/schemas';
 import type { PartnerField } from './columns';
 import { type FieldProblems, type Plan, planRows } from './plan';
 import type { Table, TableRow } from './table';
 import { partnerTypeOf } from './words';
+import { check } from '../common/issues';
+import type { PartnerType } from '../partners/rules';
+import { type Partner, partnerFields } from '../partners/schemas';
 
 /** `id` is null for a new partner. */
 export type PartnerValues = Pick<Partner, PartnerField> & { id: string | null };

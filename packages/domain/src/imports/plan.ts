@@ -1,6 +1,6 @@
-import type { Problem } from '../common/problems';
 import { type Identity, matchRows } from './matching';
 import type { Table, TableRow } from './table';
+import type { Problem } from '../common/problems';
 
 export const ROW_ACTIONS = ['create', 'update', 'keep'] as const;
 export type RowAction = (typeof ROW_ACTIONS)[number];

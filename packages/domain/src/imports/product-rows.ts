@@ -1,10 +1,10 @@
-import { check } from '../common/issues';
-import type { ProductType } from '../products/rules';
-import { productFields } from '../products/schemas';
 import type { ProductField } from './columns';
 import { type FieldProblems, type Plan, planRows } from './plan';
 import type { Table, TableRow } from './table';
 import { isSameUnit, productTypeOf, readQuantity, unitOf } from './words';
+import { check } from '../common/issues';
+import type { ProductType } from '../products/rules';
+import { productFields } from '../products/schemas';
 
 export interface ProductValues {
   /** Null for a new product. */

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { ROW_ACTIONS } from './plan';
 import { clearable, flag, id } from '../common/schemas';
 import { PARTNER_TYPES } from '../partners/rules';
 import { PRODUCT_TYPES } from '../products/rules';
 import { EXPORT_FORMATS } from '../reports/formats';
-import { ROW_ACTIONS } from './plan';
 
 export const importQuery = z.object({ dryRun: flag.optional() });
 export const templateQuery = z.object({ format: z.enum(EXPORT_FORMATS).default('xlsx') });

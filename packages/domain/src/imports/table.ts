@@ -1,5 +1,5 @@
-import { Refusal } from '../common/refusal';
 import { type Headings, wordKey } from './columns';
+import { Refusal } from '../common/refusal';
 
 /** A sheet's cells as text, with no row left out, so that an index gives the row's number. */
 export type Grid = readonly (readonly string[])[];

@@ -1,11 +1,11 @@
 import Big from 'big.js';
 
+import { vocabulary } from './columns';
 import { QUANTITY_PLACES } from '../common/decimal';
 import { nameKey } from '../common/names';
 import { parseTypedNumber, type TypedNumber } from '../common/typed-number';
 import type { PartnerType } from '../partners/rules';
 import type { ProductType } from '../products/rules';
-import { vocabulary } from './columns';
 
 // prettier-ignore
 export const productTypeOf = vocabulary<ProductType>({

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { addDays } from '../common/days';
-import { sum } from '../common/decimal';
 import { periodOf } from './periods';
 import { timelineOf } from './timeline';
+import { addDays } from '../common/days';
+import { sum } from '../common/decimal';
 
 const day = fc.nat(1500).map((offset) => addDays('2026-01-01', offset));
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { type ColumnKey, type ColumnKind, COLUMNS, MAX_PDF_ROWS, type ReportDefinition } from './definitions';
+import { EXPORT_FORMATS } from './formats';
 import { because } from '../common/issues';
 import { day, id, listQuery, PAGE_SIZE } from '../common/schemas';
 import { PRODUCT_TYPES } from '../products/rules';
-import { type ColumnKey, type ColumnKind, COLUMNS, MAX_PDF_ROWS, type ReportDefinition } from './definitions';
-import { EXPORT_FORMATS } from './formats';
 
 export const reportQuery = listQuery
   .extend({

@@ -1,6 +1,6 @@
+import { firstOfMonth, firstOfNextMonth } from './periods';
 import { addDays, type Day, daysBetween } from '../common/days';
 import { add } from '../common/decimal';
-import { firstOfMonth, firstOfNextMonth } from './periods';
 
 export interface DatedValue {
   label: Day;

@@ -1,4 +1,4 @@
-import type { Module } from '../../platform/module';
 import { importRoutes } from './routes';
+import type { Module } from '../../platform/module';
 
 export const importModule: Module = { routes: importRoutes, access: [] };

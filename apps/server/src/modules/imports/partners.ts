@@ -4,9 +4,9 @@ import { type PartnerValues, planPartners } from '@factory-ops/domain/imports/pa
 import { type PartnerImportFields, partnerImportFields } from '@factory-ops/domain/imports/schemas';
 import { sql } from 'drizzle-orm';
 
+import type { Importer, Saved } from './service';
 import type { MemberContext } from '../../platform/context';
 import { partners } from '../partners/tables';
-import type { Importer, Saved } from './service';
 
 async function savePartners({ tx }: MemberContext, rows: Saved<PartnerValues>[]): Promise<void> {
   const keyed = rows.map((row) => ({ ...row, nameKey: nameKey(row.name) }));

@@ -8,13 +8,13 @@ import {
 import { type ProductImportFields, productImportFields } from '@factory-ops/domain/imports/schemas';
 import { sql } from 'drizzle-orm';
 
+import type { Importer, Saved } from './service';
 import type { MemberContext } from '../../platform/context';
-import { products } from '../products/tables';
 import { productKeys } from '../products/service';
+import { products } from '../products/tables';
 import { listSites } from '../sites/queries';
 import { requireWritableSite } from '../sites/service';
 import { postMovements } from '../stock/ledger';
-import type { Importer, Saved } from './service';
 
 const OPENING_REASON = 'Opening stock';
 

@@ -1,12 +1,12 @@
 import type { ImportKind } from '@factory-ops/domain/imports/columns';
 import { importOutcome, importQuery, templateQuery } from '@factory-ops/domain/imports/schemas';
 
-import { custom, inScope, type Route } from '../../platform/http/routes';
-import { sendSheet } from '../../platform/spreadsheets/write';
 import { partnerImporter } from './partners';
 import { productImporter } from './products';
 import { type Importer, runImport } from './service';
 import { receiveUpload, tableIn } from './upload';
+import { custom, inScope, type Route } from '../../platform/http/routes';
+import { sendSheet } from '../../platform/spreadsheets/write';
 
 const TEMPLATE_COLUMN_WIDTH = 18;
 

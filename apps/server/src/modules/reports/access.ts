@@ -1,6 +1,7 @@
+import { PgDialect } from 'drizzle-orm/pg-core';
+
 import { APP_ROLE, CALLER, may, ownerFunction } from '../../platform/database/policies';
 import { isOpenOrder } from '../orders/open';
-import { PgDialect } from 'drizzle-orm/pg-core';
 
 // A viewer may read no stock table, so admins and viewers both read these, which run as the owner and
 // check company, role and customer themselves. That is also why their figures cannot differ.

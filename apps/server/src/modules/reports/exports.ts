@@ -13,9 +13,9 @@ import {
 import { reportFileName } from '@factory-ops/domain/reports/formats';
 import type { ReportQuery, ReportRow } from '@factory-ops/domain/reports/schemas';
 
+import { reportRows, reportSummary } from './queries';
 import type { MemberContext } from '../../platform/context';
 import type { SheetFile, SheetRow } from '../../platform/spreadsheets/write';
-import { reportRows, reportSummary } from './queries';
 
 const EXPORT_PAGE_ROWS = 2000;
 

@@ -1,5 +1,5 @@
-import type { Module } from '../../platform/module';
 import { reportAccess } from './access';
 import { reportRoutes } from './routes';
+import type { Module } from '../../platform/module';
 
 export const reportModule: Module = { routes: reportRoutes, access: reportAccess };

@@ -13,9 +13,9 @@ import type { ReportQuery, ReportRow, ReportSummary, UnitSummary } from '@factor
 import { and, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
+import { type ReportSource, SOURCES } from './sources';
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage } from '../../platform/database/lists';
-import { type ReportSource, SOURCES } from './sources';
 
 const RANKED_BARS = 6;
 

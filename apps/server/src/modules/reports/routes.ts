@@ -1,10 +1,10 @@
 import { REPORT_NAMES, REPORTS } from '@factory-ops/domain/reports/definitions';
 import { type ReportPage, reportPage, reportQuery } from '@factory-ops/domain/reports/schemas';
 
-import { custom, inScope } from '../../platform/http/routes';
-import { sendSheet } from '../../platform/spreadsheets/write';
 import { reportFile } from './exports';
 import { reportRows, reportSummary } from './queries';
+import { custom, inScope } from '../../platform/http/routes';
+import { sendSheet } from '../../platform/spreadsheets/write';
 
 export const reportRoutes = REPORT_NAMES.map((name) =>
   custom({
