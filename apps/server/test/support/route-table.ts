@@ -148,6 +148,7 @@ export async function companyRoutes(factory: Factory): Promise<Record<string, Ro
     'GET /stock': [STAFF],
     'GET /stock/summary': [STAFF],
     'GET /stock/recent': [STAFF],
+    'GET /stock/to-buy': [STAFF],
     'GET /stock/:id': [STAFF, () => level],
     'GET /stock/:id/history': [STAFF, () => level],
     'PUT /stock/:id': [ADMIN, () => ({ ...level, body: { min: 1, max: 2 } })],
