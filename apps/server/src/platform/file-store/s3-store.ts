@@ -12,6 +12,9 @@ import { Upload } from '@aws-sdk/lib-storage';
 import type { Settings } from '../settings';
 import { type FileStore, reportingOutages, type StoredObject } from './file-store';
 
+// On Node 20 the SDK would print a notice about its later versions into the JSON log.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 export function s3Store(settings: Settings): FileStore {
   const Bucket = settings.S3_BUCKET;
   const client = new S3Client({
