@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 
 import { postgresUrl } from './support/databases';
+import { addOrder } from './support/orders';
 import { createFactory } from './support/people';
 import { useServer } from './support/use-server';
 
@@ -37,15 +38,8 @@ async function laboratory(testParams: object[] = [{ name: 'Moisture', unit: '%',
         ...fields,
       }),
     held: async () => (await admin.get(`/stock?productId=${productId}`)).items[0].onHold,
-    async startOrder(customerId, quantity = 100) {
-      const order = await admin.post('/orders', {
-        customerId,
-        dueDate: '2030-01-01',
-        lines: [{ productId, quantity }],
-      });
-      await admin.post(`/orders/${order.id}/status`, { from: 'draft', to: 'confirmed' });
-      return admin.post(`/orders/${order.id}/status`, { from: 'confirmed', to: 'in_production' });
-    },
+    startOrder: (customerId) =>
+      addOrder(factory, [{ productId, quantity: 100 }], 'in_production', { customerId }),
   };
 }
 
