@@ -132,6 +132,8 @@ export async function companyRoutes(factory: Factory): Promise<Record<string, Ro
     'GET /companies/:id': [ALL, () => ({ ids: [companyId] })],
     ...collection('/sites', managed(ALL)),
     ...collection('/members', { ...managed(ADMIN), list: ALL }),
+    'POST /members/:id/invitation': [ADMIN, on('/members')],
+    'GET /company/export': [ADMIN],
     ...collection('/partners', managed(STAFF)),
     ...collection('/products', managed(STAFF)),
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { addDays, dayOf } from '../common/days';
 import { MAX_SCHEDULED_REMINDERS, planReminders, reminderTime } from './reminders';
 import { calibrationState, nextDueOf } from './rules';
+import { addDays, dayOf } from '../common/days';
 
 const someDay = fc.integer({ min: 0, max: 20 }).map((days) => addDays('2026-12-20', days));
 const someTime = fc.date({ min: new Date('2026-12-15'), max: new Date('2027-01-15'), noInvalidDate: true });

@@ -1,5 +1,5 @@
-import { addDays, type Day, instantOn } from '../common/days';
 import { REMINDER_DAYS } from './rules';
+import { addDays, type Day, instantOn } from '../common/days';
 
 /** iOS keeps only 64 pending notifications. The later ones get their turn as these go by. */
 export const MAX_SCHEDULED_REMINDERS = 60;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { MAX_INTERVAL_DAYS } from './rules';
 import { clearable, day, flag, id, listQuery, storedRecord, text, version } from '../common/schemas';
 import { filePath } from '../files/schemas';
-import { MAX_INTERVAL_DAYS } from './rules';
 
 export const instrumentFields = z.object({
   name: text(150),
@@ -16,7 +16,9 @@ export const instrumentFields = z.object({
 export const newInstrument = instrumentFields.extend({ id });
 export type NewInstrument = z.output<typeof newInstrument>;
 
-export const instrumentChanges = instrumentFields.partial().extend({ version, archived: z.boolean().optional() });
+export const instrumentChanges = instrumentFields
+  .partial()
+  .extend({ version, archived: z.boolean().optional() });
 export type InstrumentChanges = z.output<typeof instrumentChanges>;
 
 export const instrument = storedRecord.extend({

@@ -1,14 +1,20 @@
 import { z } from 'zod';
 
+import { RECEIVABLE_STATUSES } from './rules';
 import { report } from '../common/issues';
 import { clearable, day, id, listQuery, paise, storedRecord, version } from '../common/schemas';
-import { RECEIVABLE_STATUSES } from './rules';
 
 const terms = z.object({ amountPaise: paise, dueDate: day });
 
 /** `from` owes the money to `to`. Each is a person or a site. */
 export const newReceivable = terms
-  .extend({ id, fromPersonId: clearable(id), fromSiteId: clearable(id), toPersonId: clearable(id), toSiteId: clearable(id) })
+  .extend({
+    id,
+    fromPersonId: clearable(id),
+    fromSiteId: clearable(id),
+    toPersonId: clearable(id),
+    toSiteId: clearable(id),
+  })
   .superRefine(({ fromPersonId, fromSiteId, toPersonId, toSiteId }, context) => {
     if (!fromPersonId === !fromSiteId) report(context, { code: 'person_or_site' }, ['fromPersonId']);
     if (!toPersonId === !toSiteId) report(context, { code: 'person_or_site' }, ['toPersonId']);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { day, flag, id, listQuery, optionalText, storedRecord, text, version } from '../common/schemas';
 import { TASK_STATUSES } from './rules';
+import { day, flag, id, listQuery, optionalText, storedRecord, text, version } from '../common/schemas';
 
 export const taskFields = z.object({
   title: text(200),

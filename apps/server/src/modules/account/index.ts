@@ -1,10 +1,8 @@
-import type { Module } from '../../platform/module';
 import { accountAccess } from './access';
 import { accountRoutes } from './routes';
-
+import type { Module } from '../../platform/module';
 
 export const accountModule: Module = {
   routes: accountRoutes,
   access: accountAccess,
-  
 };

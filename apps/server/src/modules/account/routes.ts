@@ -1,8 +1,8 @@
 import { accountDeletion, me, profileChanges } from '@factory-ops/domain/auth/schemas';
 
+import { changeProfile, deleteAccount } from './service';
 import { write } from '../../platform/http/routes';
 import { getMe } from '../auth/queries';
-import { changeProfile, deleteAccount } from './service';
 
 export const accountRoutes = [
   write({

@@ -1,5 +1,5 @@
-import { atOwnSite, CALLER, may, tableAccess } from '../../platform/database/policies';
 import { expenses } from './tables';
+import { atOwnSite, CALLER, may, tableAccess } from '../../platform/database/policies';
 
 const OWN = `${may('expenses.own')} and person_id = ${CALLER.member}`;
 const OWN_AT_OWN_SITE = `${OWN} and ${atOwnSite('site_id')}`;

@@ -1,13 +1,18 @@
 import { sum } from '@factory-ops/domain/common/decimal';
 import type { Page } from '@factory-ops/domain/common/schemas';
 import { can } from '@factory-ops/domain/company/permissions';
-import type { Expense, ExpenseFilter, ExpenseQuery, ExpenseTotals } from '@factory-ops/domain/expenses/schemas';
+import type {
+  Expense,
+  ExpenseFilter,
+  ExpenseQuery,
+  ExpenseTotals,
+} from '@factory-ops/domain/expenses/schemas';
 import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
+import { expenses } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, matching, searching, within } from '../../platform/database/lists';
 import { found } from '../../platform/database/records';
-import { expenses } from './tables';
 
 // As subqueries the names are looked up for the page's rows alone, whatever plan finds those.
 const personName = sql<string>`(select name from app.member_names m where m.id = expenses.person_id)`;

@@ -1,9 +1,16 @@
-import { expense, expenseChanges, expenseFilter, expenseQuery, expenseTotals, newExpense } from '@factory-ops/domain/expenses/schemas';
+import {
+  expense,
+  expenseChanges,
+  expenseFilter,
+  expenseQuery,
+  expenseTotals,
+  newExpense,
+} from '@factory-ops/domain/expenses/schemas';
 
-import { resource } from '../../platform/http/resource';
-import { read } from '../../platform/http/routes';
 import { getExpense, listExpenses, totalExpenses } from './queries';
 import { changeExpense, createExpense, removeExpense } from './service';
+import { resource } from '../../platform/http/resource';
+import { read } from '../../platform/http/routes';
 
 export const expenseRoutes = [
   ...resource({

@@ -1,11 +1,11 @@
 import type { ExpenseChanges, NewExpense } from '@factory-ops/domain/expenses/schemas';
 import { eq } from 'drizzle-orm';
 
+import { expenses } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { lockRecord } from '../../platform/database/records';
 import { holdFiles } from '../files/links';
 import { requireWritableSite } from '../sites/service';
-import { expenses } from './tables';
 
 function holdReceipt(context: MemberContext, id: string, path: string | null): Promise<void> {
   return holdFiles(context, expenses, id, path ? [path] : [], 'receiptPath');
@@ -13,14 +13,23 @@ function holdReceipt(context: MemberContext, id: string, path: string | null): P
 
 export async function createExpense(context: MemberContext, expense: NewExpense): Promise<void> {
   await requireWritableSite(context, expense.siteId);
-  await context.tx.insert(expenses).values({ ...expense, personId: context.memberId, createdAt: context.now.toISOString() });
+  await context.tx
+    .insert(expenses)
+    .values({ ...expense, personId: context.memberId, createdAt: context.now.toISOString() });
   if (expense.receiptPath) await holdReceipt(context, expense.id, expense.receiptPath);
 }
 
-export async function changeExpense(context: MemberContext, id: string, changes: ExpenseChanges): Promise<void> {
+export async function changeExpense(
+  context: MemberContext,
+  id: string,
+  changes: ExpenseChanges,
+): Promise<void> {
   const stored = await lockRecord(context.tx, expenses, id, changes.version);
   if (changes.siteId && changes.siteId !== stored.siteId) await requireWritableSite(context, changes.siteId);
-  await context.tx.update(expenses).set({ ...changes, version: stored.version + 1 }).where(eq(expenses.id, id));
+  await context.tx
+    .update(expenses)
+    .set({ ...changes, version: stored.version + 1 })
+    .where(eq(expenses.id, id));
   if (changes.receiptPath !== undefined) await holdReceipt(context, id, changes.receiptPath);
 }
 

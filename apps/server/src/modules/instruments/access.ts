@@ -1,3 +1,4 @@
+import { calibrations, instruments } from './tables';
 import {
   atOwnSite,
   CALLER,
@@ -6,7 +7,6 @@ import {
   readAndManage,
   tableAccess,
 } from '../../platform/database/policies';
-import { calibrations, instruments } from './tables';
 
 /** A subordinate may not edit an instrument, so a calibration that the policies let in moves the date itself. */
 const applyCalibration = ownerFunction(

@@ -1,7 +1,7 @@
-import type { Module } from '../../platform/module';
 import { instrumentAccess } from './access';
 import { instrumentRoutes } from './routes';
 import { instruments } from './tables';
+import type { Module } from '../../platform/module';
 
 export const instrumentModule: Module = {
   routes: instrumentRoutes,

@@ -4,12 +4,12 @@ import { dueSoonUntil } from '@factory-ops/domain/instruments/rules';
 import type { Calibration, Instrument, InstrumentQuery } from '@factory-ops/domain/instruments/schemas';
 import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
+import { calibrations, instruments } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, matching, searching } from '../../platform/database/lists';
 import { found } from '../../platform/database/records';
 import { memberNames } from '../members/views';
 import { siteNames } from '../sites/views';
-import { calibrations, instruments } from './tables';
 
 const { nameKey, ...columns } = getTableColumns(instruments);
 const fields = { ...columns, siteName: siteNames.name };
@@ -23,7 +23,10 @@ export function instrumentIsDue({ now }: MemberContext): SQL {
 }
 
 export function listInstruments(context: MemberContext, query: InstrumentQuery): Promise<Page<Instrument>> {
-  const selection = context.tx.select({ ...fields, cursor: soonestFirst.cursor }).from(instruments).innerJoin(siteNames, itsSite);
+  const selection = context.tx
+    .select({ ...fields, cursor: soonestFirst.cursor })
+    .from(instruments)
+    .innerJoin(siteNames, itsSite);
   return listPage(selection, soonestFirst, query, [
     eq(instruments.archived, query.archived ?? false),
     matching(instruments.siteId, query.siteId),
@@ -34,10 +37,17 @@ export function listInstruments(context: MemberContext, query: InstrumentQuery):
 
 /** With `field`, a missing instrument is reported at that field of the request. */
 export async function getInstrument({ tx }: MemberContext, id: string, field?: string): Promise<Instrument> {
-  return found(await tx.select(fields).from(instruments).innerJoin(siteNames, itsSite).where(eq(instruments.id, id)), field);
+  return found(
+    await tx.select(fields).from(instruments).innerJoin(siteNames, itsSite).where(eq(instruments.id, id)),
+    field,
+  );
 }
 
-export async function listCalibrations(context: MemberContext, instrumentId: string, query: ListQuery): Promise<Page<Calibration>> {
+export async function listCalibrations(
+  context: MemberContext,
+  instrumentId: string,
+  query: ListQuery,
+): Promise<Page<Calibration>> {
   await getInstrument(context, instrumentId);
   const { id, date, certPath } = calibrations;
   const selection = context.tx

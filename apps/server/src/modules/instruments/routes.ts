@@ -1,10 +1,17 @@
 import { idParams, listQuery, pageOf } from '@factory-ops/domain/common/schemas';
-import { calibration, instrument, instrumentChanges, instrumentQuery, newCalibration, newInstrument } from '@factory-ops/domain/instruments/schemas';
+import {
+  calibration,
+  instrument,
+  instrumentChanges,
+  instrumentQuery,
+  newCalibration,
+  newInstrument,
+} from '@factory-ops/domain/instruments/schemas';
 
-import { resource } from '../../platform/http/resource';
-import { read, write } from '../../platform/http/routes';
 import { getInstrument, listCalibrations, listInstruments } from './queries';
 import { changeInstrument, createInstrument, markCalibrated, removeInstrument } from './service';
+import { resource } from '../../platform/http/resource';
+import { read, write } from '../../platform/http/routes';
 
 const history = { path: '/instruments/:id/calibrations', params: idParams };
 

@@ -1,15 +1,19 @@
 import { type Day, dayOf, formatDay } from '@factory-ops/domain/common/days';
 import { nameKey } from '@factory-ops/domain/common/names';
 import { Refusal } from '@factory-ops/domain/common/refusal';
-import type { InstrumentChanges, NewCalibration, NewInstrument } from '@factory-ops/domain/instruments/schemas';
+import type {
+  InstrumentChanges,
+  NewCalibration,
+  NewInstrument,
+} from '@factory-ops/domain/instruments/schemas';
 import { and, eq, sql } from 'drizzle-orm';
 
+import { getInstrument } from './queries';
+import { calibrations, instruments } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { deleteUnlessUsed, lockRecord } from '../../platform/database/records';
 import { holdFiles } from '../files/links';
 import { requireWritableSite } from '../sites/service';
-import { getInstrument } from './queries';
-import { calibrations, instruments } from './tables';
 
 function requireNotFuture({ now }: MemberContext, date: Day, field: string): void {
   if (date > dayOf(now)) throw new Refusal('calibrated_in_future', { field });
@@ -17,11 +21,24 @@ function requireNotFuture({ now }: MemberContext, date: Day, field: string): voi
 
 /** An instrument holds the certificates of its whole history. */
 async function holdCertificates(context: MemberContext, id: string): Promise<void> {
-  const history = await context.tx.select({ certPath: calibrations.certPath }).from(calibrations).where(eq(calibrations.instrumentId, id));
-  await holdFiles(context, instruments, id, history.flatMap(({ certPath }) => certPath ?? []), 'certPath');
+  const history = await context.tx
+    .select({ certPath: calibrations.certPath })
+    .from(calibrations)
+    .where(eq(calibrations.instrumentId, id));
+  await holdFiles(
+    context,
+    instruments,
+    id,
+    history.flatMap(({ certPath }) => certPath ?? []),
+    'certPath',
+  );
 }
 
-async function addToHistory(context: MemberContext, instrumentId: string, calibration: NewCalibration): Promise<void> {
+async function addToHistory(
+  context: MemberContext,
+  instrumentId: string,
+  calibration: NewCalibration,
+): Promise<void> {
   await context.tx.insert(calibrations).values({ ...calibration, instrumentId, byId: context.memberId });
   await holdCertificates(context, instrumentId);
 }
@@ -35,13 +52,25 @@ export async function createInstrument(context: MemberContext, instrument: NewIn
 }
 
 /** An edit of the date or the certificate corrects the latest calibration, and adds none. */
-export async function changeInstrument(context: MemberContext, id: string, changes: InstrumentChanges): Promise<void> {
+export async function changeInstrument(
+  context: MemberContext,
+  id: string,
+  changes: InstrumentChanges,
+): Promise<void> {
   const { tx } = context;
   const stored = await lockRecord(tx, instruments, id, changes.version);
-  const { name = stored.name, siteId = stored.siteId, lastCalibrated = stored.lastCalibrated, certPath = stored.certPath } = changes;
+  const {
+    name = stored.name,
+    siteId = stored.siteId,
+    lastCalibrated = stored.lastCalibrated,
+    certPath = stored.certPath,
+  } = changes;
   requireNotFuture(context, lastCalibrated, 'lastCalibrated');
   if (siteId !== stored.siteId) await requireWritableSite(context, siteId);
-  await tx.update(instruments).set({ ...changes, nameKey: nameKey(name), version: stored.version + 1 }).where(eq(instruments.id, id));
+  await tx
+    .update(instruments)
+    .set({ ...changes, nameKey: nameKey(name), version: stored.version + 1 })
+    .where(eq(instruments.id, id));
   if (lastCalibrated === stored.lastCalibrated && certPath === stored.certPath) return;
   await tx
     .update(calibrations)
@@ -62,11 +91,18 @@ export async function removeInstrument(context: MemberContext, id: string): Prom
   await changeInstrument(context, id, { version, archived: true });
 }
 
-export async function markCalibrated(context: MemberContext, id: string, calibration: NewCalibration): Promise<void> {
+export async function markCalibrated(
+  context: MemberContext,
+  id: string,
+  calibration: NewCalibration,
+): Promise<void> {
   const { siteId, lastCalibrated } = await getInstrument(context, id);
   await requireWritableSite(context, siteId);
   requireNotFuture(context, calibration.date, 'date');
   if (calibration.date < lastCalibrated)
-    throw new Refusal('before_last_calibration', { field: 'date', params: { date: formatDay(lastCalibrated) } });
+    throw new Refusal('before_last_calibration', {
+      field: 'date',
+      params: { date: formatDay(lastCalibrated) },
+    });
   await addToHistory(context, id, calibration);
 }

@@ -1,5 +1,5 @@
-import { may, narrowView, tableAccess } from '../../platform/database/policies';
 import { members } from './tables';
+import { may, narrowView, tableAccess } from '../../platform/database/policies';
 
 const ADMIN = may('company.manage');
 

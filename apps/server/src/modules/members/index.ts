@@ -1,6 +1,6 @@
-import type { Module } from '../../platform/module';
 import { memberAccess } from './access';
 import { memberRoutes } from './routes';
+import type { Module } from '../../platform/module';
 
 export const memberModule: Module = {
   routes: memberRoutes,

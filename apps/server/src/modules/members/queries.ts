@@ -3,12 +3,12 @@ import { can } from '@factory-ops/domain/company/permissions';
 import type { Member, MemberName, MemberQuery } from '@factory-ops/domain/company/schemas';
 import { eq, getTableColumns, ne, sql } from 'drizzle-orm';
 
+import { members } from './tables';
+import { memberNames } from './views';
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, matching, searching } from '../../platform/database/lists';
 import { found } from '../../platform/database/records';
 import { contactFields } from '../auth/queries';
-import { members } from './tables';
-import { memberNames } from './views';
 
 const { joinedAt: _joinedAt, ...columns } = getTableColumns(members);
 const fields = {
@@ -21,7 +21,10 @@ const fields = {
 const byName = keyset('asc', members.name, members.id);
 const namesByName = keyset('asc', memberNames.name, memberNames.id);
 
-function toMember({ contact, ...member }: Omit<Member, 'email' | 'phone'> & { contact: string | null }): Member {
+function toMember({
+  contact,
+  ...member
+}: Omit<Member, 'email' | 'phone'> & { contact: string | null }): Member {
   return { ...member, ...contactFields(contact) };
 }
 

@@ -6,10 +6,10 @@ import {
   newMember,
 } from '@factory-ops/domain/company/schemas';
 
-import { resource } from '../../platform/http/resource';
-import { withInvitation } from '../invitations/service';
 import { getMember, listMembers } from './queries';
 import { changeMember, inviteMember, removeMember } from './service';
+import { resource } from '../../platform/http/resource';
+import { withInvitation } from '../invitations/service';
 
 export const memberRoutes = resource({
   path: '/members',

@@ -2,22 +2,18 @@ import { Refusal } from '@factory-ops/domain/common/refusal';
 import type { MemberChanges, NewMember } from '@factory-ops/domain/company/schemas';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 
+import { members } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { lockRecord } from '../../platform/database/records';
 import { companies } from '../company/tables';
 import { requireCustomer } from '../partners/service';
 import { sites } from '../sites/tables';
-import { members } from './tables';
 
 type MemberRow = typeof members.$inferSelect;
 type Rights = Pick<MemberRow, 'role' | 'siteIds' | 'customerId'>;
 
 /** Checks what `wanted` adds to the rights that a member has already. */
-async function checkedRights(
-  context: MemberContext,
-  wanted: Partial<Rights>,
-  held: Rights,
-): Promise<Rights> {
+async function checkedRights(context: MemberContext, wanted: Partial<Rights>, held: Rights): Promise<Rights> {
   const { role = held.role, siteIds: listed = held.siteIds, customerId: tiedTo = held.customerId } = wanted;
   const siteIds = [...new Set(listed)];
   const added = siteIds.filter((id) => !held.siteIds.includes(id));

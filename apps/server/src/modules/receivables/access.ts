@@ -1,5 +1,12 @@
-import { atOwnSite, CALLER, may, ownerFunction, readAndManage, tableAccess } from '../../platform/database/policies';
 import { payments, receivables } from './tables';
+import {
+  atOwnSite,
+  CALLER,
+  may,
+  ownerFunction,
+  readAndManage,
+  tableAccess,
+} from '../../platform/database/policies';
 
 const ADMIN = may('receivables.manage');
 const names = (side: 'from' | 'to'): string =>

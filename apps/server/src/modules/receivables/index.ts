@@ -1,7 +1,6 @@
-import type { Module } from '../../platform/module';
 import { receivableAccess } from './access';
 import { receivableRoutes } from './routes';
-
+import type { Module } from '../../platform/module';
 
 export const receivableModule: Module = {
   routes: receivableRoutes,

@@ -3,11 +3,11 @@ import { type ReceivableStatus, receivableStatus } from '@factory-ops/domain/rec
 import type { Receivable, ReceivableQuery } from '@factory-ops/domain/receivables/schemas';
 import { eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 
+import { payments, receivables } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, searching } from '../../platform/database/lists';
 import { found } from '../../platform/database/records';
 import { memberNames } from '../members/views';
-import { payments, receivables } from './tables';
 
 const partyName = (side: 'from' | 'to'): SQL<string> =>
   sql<string>`${sql.raw(`coalesce(
@@ -24,13 +24,21 @@ const HAS_STATUS: Record<ReceivableStatus, SQL> = {
   received: sql`received_paise >= amount_paise`,
 };
 
-async function withPayments({ tx }: MemberContext, rows: Omit<Receivable, 'status' | 'payments'>[]): Promise<Receivable[]> {
+async function withPayments(
+  { tx }: MemberContext,
+  rows: Omit<Receivable, 'status' | 'payments'>[],
+): Promise<Receivable[]> {
   const { receivableId, id, amountPaise, at } = payments;
   const all = await tx
     .select({ receivableId, payment: { id, amountPaise, at, byName: memberNames.name } })
     .from(payments)
     .innerJoin(memberNames, eq(memberNames.id, payments.byId))
-    .where(inArray(receivableId, rows.map((row) => row.id)))
+    .where(
+      inArray(
+        receivableId,
+        rows.map((row) => row.id),
+      ),
+    )
     .orderBy(at, id);
   return rows.map((row) => ({
     ...row,
@@ -39,7 +47,10 @@ async function withPayments({ tx }: MemberContext, rows: Omit<Receivable, 'statu
   }));
 }
 
-export async function listReceivables(context: MemberContext, query: ReceivableQuery): Promise<Page<Receivable>> {
+export async function listReceivables(
+  context: MemberContext,
+  query: ReceivableQuery,
+): Promise<Page<Receivable>> {
   const selection = context.tx.select({ ...fields, cursor: latestFirst.cursor }).from(receivables);
   const page = await listPage(selection, latestFirst, query, [
     query.status && HAS_STATUS[query.status],

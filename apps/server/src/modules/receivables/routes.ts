@@ -1,10 +1,16 @@
 import { idParams } from '@factory-ops/domain/common/schemas';
-import { newPayment, newReceivable, receivable, receivableChanges, receivableQuery } from '@factory-ops/domain/receivables/schemas';
+import {
+  newPayment,
+  newReceivable,
+  receivable,
+  receivableChanges,
+  receivableQuery,
+} from '@factory-ops/domain/receivables/schemas';
 
-import { resource } from '../../platform/http/resource';
-import { write } from '../../platform/http/routes';
 import { getReceivable, listReceivables } from './queries';
 import { changeReceivable, createReceivable, recordPayment, removeReceivable } from './service';
+import { resource } from '../../platform/http/resource';
+import { write } from '../../platform/http/routes';
 
 export const receivableRoutes = [
   ...resource({

@@ -4,19 +4,29 @@ import { mayRecordPayment, paymentProblem } from '@factory-ops/domain/receivable
 import type { NewPayment, NewReceivable, ReceivableChanges } from '@factory-ops/domain/receivables/schemas';
 import { eq } from 'drizzle-orm';
 
+import { payments, receivables } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { found, lockRecord } from '../../platform/database/records';
-import { payments, receivables } from './tables';
 
 export async function createReceivable({ tx }: MemberContext, receivable: NewReceivable): Promise<void> {
   await tx.insert(receivables).values(receivable);
 }
 
-export async function changeReceivable({ tx }: MemberContext, id: string, changes: ReceivableChanges): Promise<void> {
+export async function changeReceivable(
+  { tx }: MemberContext,
+  id: string,
+  changes: ReceivableChanges,
+): Promise<void> {
   const { amountPaise, receivedPaise, version } = await lockRecord(tx, receivables, id, changes.version);
   if ((changes.amountPaise ?? amountPaise) < receivedPaise)
-    throw new Refusal('below_received', { field: 'amountPaise', params: { received: formatRupees(receivedPaise) } });
-  await tx.update(receivables).set({ ...changes, version: version + 1 }).where(eq(receivables.id, id));
+    throw new Refusal('below_received', {
+      field: 'amountPaise',
+      params: { received: formatRupees(receivedPaise) },
+    });
+  await tx
+    .update(receivables)
+    .set({ ...changes, version: version + 1 })
+    .where(eq(receivables.id, id));
 }
 
 export async function removeReceivable({ tx }: MemberContext, id: string): Promise<void> {

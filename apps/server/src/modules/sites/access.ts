@@ -1,5 +1,5 @@
-import { may, narrowView, readAndManage, tableAccess } from '../../platform/database/policies';
 import { sites } from './tables';
+import { may, narrowView, readAndManage, tableAccess } from '../../platform/database/policies';
 
 export const siteAccess = [
   tableAccess(sites, readAndManage('company.manage', 'company.manage')),

@@ -1,6 +1,6 @@
-import type { Module } from '../../platform/module';
 import { siteAccess } from './access';
 import { siteRoutes } from './routes';
+import type { Module } from '../../platform/module';
 
 export const siteModule: Module = {
   routes: siteRoutes,

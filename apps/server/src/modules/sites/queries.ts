@@ -2,10 +2,10 @@ import type { Page } from '@factory-ops/domain/common/schemas';
 import type { Site, SiteQuery } from '@factory-ops/domain/company/schemas';
 import { eq } from 'drizzle-orm';
 
+import { siteNames } from './views';
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, searching } from '../../platform/database/lists';
 import { found } from '../../platform/database/records';
-import { siteNames } from './views';
 
 const { companyId, id, version, name, nameKey, address, archived } = siteNames;
 const fields = { companyId, id, version, name, address, archived };

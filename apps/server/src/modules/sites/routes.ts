@@ -1,8 +1,8 @@
 import { newSite, site, siteChanges, siteQuery } from '@factory-ops/domain/company/schemas';
 
-import { resource } from '../../platform/http/resource';
 import { getSite, listSites } from './queries';
 import { changeSite, createSite, removeSite } from './service';
+import { resource } from '../../platform/http/resource';
 
 export const siteRoutes = resource({
   path: '/sites',

@@ -4,11 +4,11 @@ import { mayWriteAt } from '@factory-ops/domain/company/permissions';
 import type { NewSite, SiteChanges } from '@factory-ops/domain/company/schemas';
 import { and, arrayContains, eq, ne } from 'drizzle-orm';
 
+import { getSite } from './queries';
+import { sites } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { deleteUnlessUsed, lockRecord } from '../../platform/database/records';
 import { members } from '../members/tables';
-import { getSite } from './queries';
-import { sites } from './tables';
 
 export async function createSite({ tx }: MemberContext, site: NewSite): Promise<void> {
   await tx.insert(sites).values({ ...site, nameKey: nameKey(site.name) });
@@ -26,7 +26,10 @@ export async function changeSite({ tx }: MemberContext, id: string, changes: Sit
 export async function removeSite(context: MemberContext, id: string): Promise<void> {
   const { tx } = context;
   const { version } = await lockRecord(tx, sites, id);
-  const postedThere = await tx.$count(members, and(arrayContains(members.siteIds, [id]), ne(members.status, 'removed')));
+  const postedThere = await tx.$count(
+    members,
+    and(arrayContains(members.siteIds, [id]), ne(members.status, 'removed')),
+  );
   if (postedThere > 0 || !(await deleteUnlessUsed(tx, sites, id)))
     await changeSite(context, id, { version, archived: true });
 }

@@ -1,3 +1,4 @@
+import { assignments, tasks } from './tables';
 import {
   APP_ROLE,
   CALLER,
@@ -7,7 +8,6 @@ import {
   readAndManage,
   tableAccess,
 } from '../../platform/database/policies';
-import { assignments, tasks } from './tables';
 
 const MINE = `${may('tasks.own')} and member_id = ${CALLER.member} and position is not null`;
 

@@ -1,10 +1,8 @@
-import type { Module } from '../../platform/module';
 import { taskAccess } from './access';
 import { taskRoutes } from './routes';
-
+import type { Module } from '../../platform/module';
 
 export const taskModule: Module = {
   routes: taskRoutes,
   access: taskAccess,
-  
 };

@@ -1,10 +1,10 @@
 import { idParams } from '@factory-ops/domain/common/schemas';
 import { newTask, task, taskChanges, taskQuery, taskUpdate } from '@factory-ops/domain/tasks/schemas';
 
-import { resource } from '../../platform/http/resource';
-import { write } from '../../platform/http/routes';
 import { getTask, listTasks } from './queries';
 import { changeTask, createTask, removeTask, updateMyAssignment } from './service';
+import { resource } from '../../platform/http/resource';
+import { write } from '../../platform/http/routes';
 
 export const taskRoutes = [
   ...resource({
