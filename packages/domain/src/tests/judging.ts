@@ -1,7 +1,7 @@
+import type { Reading, UntestedParam } from './schemas';
 import { nameKey } from '../common/names';
 import type { Problem } from '../common/problems';
 import type { TestParam } from '../products/schemas';
-import type { Reading, UntestedParam } from './schemas';
 
 export const OK = 1;
 export const NOT_OK = 0;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { TEST_KINDS } from './kinds';
 import { because } from '../common/issues';
 import {
   day,
@@ -14,7 +15,6 @@ import {
   text,
 } from '../common/schemas';
 import { PARAM_KINDS } from '../products/rules';
-import { TEST_KINDS } from './kinds';
 
 const kind = z.enum(TEST_KINDS);
 const limits = {

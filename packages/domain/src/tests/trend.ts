@@ -1,10 +1,10 @@
 import Big from 'big.js';
 
+import type { Limits } from './judging';
+import type { TestResult } from './schemas';
 import { READING_PLACES } from '../common/decimal';
 import { nameKey } from '../common/names';
 import type { TestParam } from '../products/schemas';
-import type { Limits } from './judging';
-import type { TestResult } from './schemas';
 
 /** This many readings in a row, each past the last, are unlikely to be chance. */
 export const DRIFT_RUN = 6;

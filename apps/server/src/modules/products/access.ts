@@ -1,5 +1,5 @@
-import { CALLER, narrowView, readAndManage, tableAccess } from '../../platform/database/policies';
 import { products, recipeMaterials } from './tables';
+import { CALLER, narrowView, readAndManage, tableAccess } from '../../platform/database/policies';
 
 const ON_THE_CUSTOMERS_ORDER = `exists (
   select from order_lines l join orders o on (o.company_id, o.id) = (l.company_id, l.order_id)

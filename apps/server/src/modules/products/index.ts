@@ -1,6 +1,6 @@
-import type { Module } from '../../platform/module';
 import { productAccess } from './access';
 import { productRoutes } from './routes';
+import type { Module } from '../../platform/module';
 
 export const productModule: Module = {
   routes: productRoutes,

@@ -2,10 +2,10 @@ import type { Page } from '@factory-ops/domain/common/schemas';
 import type { Product, ProductQuery, Recipe } from '@factory-ops/domain/products/schemas';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
+import { products } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, matching, searching } from '../../platform/database/lists';
 import { found } from '../../platform/database/records';
-import { products } from './tables';
 
 const { nameKey, codeKey, recipePer: _recipePer, ...columns } = getTableColumns(products);
 const recipe = sql<Recipe | null>`case when products.recipe_per is not null then (

@@ -1,8 +1,8 @@
 import { newProduct, product, productChanges, productQuery } from '@factory-ops/domain/products/schemas';
 
-import { resource } from '../../platform/http/resource';
 import { getProduct, listProducts } from './queries';
 import { changeProduct, createProduct, removeProduct } from './service';
+import { resource } from '../../platform/http/resource';
 
 export const productRoutes = resource({
   path: '/products',

@@ -3,10 +3,10 @@ import { Refusal } from '@factory-ops/domain/common/refusal';
 import type { NewProduct, NewRecipe, ProductChanges } from '@factory-ops/domain/products/schemas';
 import { eq, inArray, sql } from 'drizzle-orm';
 
+import { products, recipeMaterials } from './tables';
 import type { MemberContext } from '../../platform/context';
 import type { Transaction } from '../../platform/database/database';
 import { deleteUnlessUsed, lockRecord } from '../../platform/database/records';
-import { products, recipeMaterials } from './tables';
 
 export function productKeys({ name, code }: { name: string; code?: string | null }): {
   nameKey: string;

@@ -1,5 +1,5 @@
-import { APP_ROLE, CALLER, may, tableAccess } from '../../platform/database/policies';
 import { testResults } from './tables';
+import { APP_ROLE, CALLER, may, tableAccess } from '../../platform/database/policies';
 
 // The orders' own policy decides which orders a viewer sees. A void result holds an admin's reason, so it stays hidden.
 const OF_A_VISIBLE_ORDER = `kind = 'dispatch' and voided_at is null
