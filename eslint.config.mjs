@@ -51,7 +51,10 @@ export default defineConfig([
   },
   { files: SOURCE, ignores: TESTS, rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' } },
   { files: TESTS, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
-  { files: ['apps/server/**', 'e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: ['apps/server/**', 'packages/**', 'e2e/**', 'bench/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
   {
     files: ['apps/mobile/**/*.tsx'],
     ignores: TESTS,

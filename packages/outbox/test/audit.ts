@@ -1,8 +1,9 @@
 import { expect } from 'vitest';
 
+import type { Device } from './device';
 import type { Person } from '../../../apps/server/test/support/people';
 import { canFix } from '../src/entry';
-import type { Device } from './device';
+import { KEY_PREFIX } from '../src/entry-store';
 
 export interface Intent {
   mark: string;
@@ -37,7 +38,8 @@ export async function audit(admin: Person, intents: Intent[], removedMemberId?: 
       if (saved && !discarded)
         expect(applied.length > 0 || shown !== undefined, `${mark} is lost`).toBe(true);
       if (!shown) continue;
-      const isHeldBack = view.entries.some((entry) => shown.after.includes(entry.id));
+      // The entry that it waits for may be hidden behind its correction.
+      const isHeldBack = shown.after.some((id) => device.disk.has(KEY_PREFIX + id));
       expect(shown.refusal !== undefined || isHeldBack, `${mark} is stuck`).toBe(true);
       // A removed member is told nothing, not even that an earlier attempt arrived.
       if (applied.length > 0)

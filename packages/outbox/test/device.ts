@@ -1,9 +1,9 @@
+import type { World } from './world';
 import type { Author } from '../src/entry';
 import { KEY_PREFIX } from '../src/entry-store';
 import { processLocks } from '../src/locks';
 import { Outbox } from '../src/outbox';
 import type { Ports } from '../src/ports';
-import type { World } from './world';
 
 const PIXEL = Buffer.from(
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8DwHwAFBQIAX8jx0gAAAABJRU5ErkJggg==',

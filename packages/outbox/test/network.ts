@@ -1,6 +1,6 @@
+import type { World } from './world';
 import type { StandIn } from '../../../apps/server/test/support/stand-in';
 import type { Reply } from '../src/ports';
-import type { World } from './world';
 
 const TIME_OUT_MS = 15_000;
 

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+import { audit, type Intent } from './audit';
+import { Device, type User } from './device';
+import { badNetwork } from './network';
+import { World } from './world';
 import { createFactory } from '../../../apps/server/test/support/people';
 import type { StandIn } from '../../../apps/server/test/support/stand-in';
 import { canDiscard, canFix } from '../src/entry';
 import { LONGEST_DELAY_MS } from '../src/lane';
 import type { Ports } from '../src/ports';
-import { audit, type Intent } from './audit';
-import { Device, type User } from './device';
-import { badNetwork } from './network';
-import { World } from './world';
 
 const ACTIONS = 36;
 
@@ -133,7 +133,8 @@ export async function simulate(server: StandIn, seed: number, tamper = (ports: P
   }
 
   world.faulty = false;
-  for (const user of users) {
+  // Twice round: on a shared phone, one person's comment can wait for the next person's upload.
+  for (const user of [...users, ...users]) {
     for (const device of devices) device.signIn(user);
     await world.runUntil(world.now + 5 * LONGEST_DELAY_MS);
   }

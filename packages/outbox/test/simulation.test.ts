@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
+import { simulate } from './simulate';
 import { useServer } from '../../../apps/server/test/support/use-server';
 import type { Ports } from '../src/ports';
-import { simulate } from './simulate';
 
 const FIRST_SEED = Number(process.env.SEED ?? 1);
 const SEEDS = Number(process.env.SEEDS ?? 6);
