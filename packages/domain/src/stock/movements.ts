@@ -1,6 +1,6 @@
+import type { MovementType } from './levels';
 import { addDays, dayOf } from '../common/days';
 import { Refusal } from '../common/refusal';
-import type { MovementType } from './levels';
 
 /** Why an Out may take a batch that is on hold. */
 export const DISPOSALS = ['return', 'scrap', 'rework'] as const;

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { add, subtract, sum } from '../common/decimal';
 import { allocate } from './allocation';
 import { holdReasons } from './holds';
 import { limitCrossed, quantityToBuy } from './levels';
 import { entryTime } from './movements';
+import { add, subtract, sum } from '../common/decimal';
 
 const amount = fc.integer({ min: 0, max: 5_000_000 }).map((units) => units / 10_000);
 const batches = fc.array(fc.record({ onHold: fc.boolean(), quantity: amount }), { maxLength: 6 });

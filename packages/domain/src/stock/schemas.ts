@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { HOLD_REASONS } from './holds';
+import { ALERT_STATES, levelKeyOf, MOVEMENT_TYPES } from './levels';
+import { DISPOSALS, SOURCE_KINDS } from './movements';
 import { because, report } from '../common/issues';
 import {
   day,
@@ -15,9 +18,6 @@ import {
   text,
 } from '../common/schemas';
 import { PRODUCT_TYPES } from '../products/rules';
-import { HOLD_REASONS } from './holds';
-import { ALERT_STATES, levelKeyOf, MOVEMENT_TYPES } from './levels';
-import { DISPOSALS, SOURCE_KINDS } from './movements';
 
 const batchNo = optionalText(100);
 const reason = text(300);

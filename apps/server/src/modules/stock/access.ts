@@ -1,5 +1,5 @@
-import { atOwnSite, CALLER, may, ownerFunction, tableAccess } from '../../platform/database/policies';
 import { batches, batchLevels, movementBatches, stockLevels, stockMovements } from './tables';
+import { atOwnSite, CALLER, may, ownerFunction, tableAccess } from '../../platform/database/policies';
 
 const appendOnly = { select: may('stock.read'), insert: may('stock.post') };
 const balances = { ...appendOnly, update: may('stock.post') };

@@ -5,11 +5,11 @@ import { holdReasons } from '@factory-ops/domain/stock/holds';
 import type { Batch, BatchQuery } from '@factory-ops/domain/stock/schemas';
 import { and, eq, isNotNull, not, sql } from 'drizzle-orm';
 
+import { batches, batchLevels } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, matching, searching } from '../../platform/database/lists';
 import { found } from '../../platform/database/records';
 import { products } from '../products/tables';
-import { batches, batchLevels } from './tables';
 
 const fields = {
   stored: batches,

@@ -6,10 +6,10 @@ import { holdReasons } from '@factory-ops/domain/stock/holds';
 import type { TestKind } from '@factory-ops/domain/tests/kinds';
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { MemberContext } from '../../platform/context';
-import { found } from '../../platform/database/records';
 import { lockStock } from './ledger';
 import { batches } from './tables';
+import type { MemberContext } from '../../platform/context';
+import { found } from '../../platform/database/records';
 
 type Batch = typeof batches.$inferSelect;
 

@@ -1,6 +1,6 @@
-import type { Module } from '../../platform/module';
 import { stockAccess } from './access';
 import { stockRoutes } from './routes';
+import type { Module } from '../../platform/module';
 
 export const stockModule: Module = {
   routes: stockRoutes,

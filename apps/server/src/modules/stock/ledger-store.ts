@@ -4,8 +4,8 @@ import { changeOf, type SourceKind } from '@factory-ops/domain/stock/movements';
 import type { StockShortage } from '@factory-ops/domain/stock/shortages';
 import { type SQL, sql } from 'drizzle-orm';
 
-import type { MemberContext } from '../../platform/context';
 import { type Entry, type LocalShortage, namedBatches, type OpenLevel, type Posting } from './posting';
+import type { MemberContext } from '../../platform/context';
 
 /** A group this large comes from an import, which may have just added its products. */
 const MANY_LEVELS = 500;

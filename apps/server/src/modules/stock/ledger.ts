@@ -4,10 +4,10 @@ import type { MovementType } from '@factory-ops/domain/stock/levels';
 import type { ShortageDetails } from '@factory-ops/domain/stock/shortages';
 import { and, eq, getTableColumns, gt, isNull, type SQL, sql } from 'drizzle-orm';
 
-import type { MemberContext } from '../../platform/context';
 import { type FoundLevel, locateGoods, openLevels, savePosting, type Source } from './ledger-store';
 import { type BatchShare, type Entry, type OpenLevel, type PostedMovement, Posting } from './posting';
 import { stockLevels, stockMovements } from './tables';
+import type { MemberContext } from '../../platform/context';
 
 export type { BatchShare, Entry, PostedMovement, Source };
 

@@ -11,13 +11,13 @@ import type {
 } from '@factory-ops/domain/stock/schemas';
 import { and, desc, eq, gt, gte, lt, type SQL, sql } from 'drizzle-orm';
 
+import { lockStock } from './ledger';
+import { stockLevels, stockMovements } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { type Keyset, keyset, listPage, matching, searching } from '../../platform/database/lists';
 import { CALLER } from '../../platform/database/policies';
 import { found } from '../../platform/database/records';
 import { products } from '../products/tables';
-import { lockStock } from './ledger';
-import { stockLevels, stockMovements } from './tables';
 
 const RECENT_LEVELS = 8;
 const RECENT_MOVEMENTS = 200;
@@ -40,7 +40,7 @@ const FIRST_SITE = sql.raw(`(
   select id from app.site_names order by archived, id = any(${CALLER.sites}::uuid[]) desc, name_key limit 1)`);
 
 /** Where a product has no level yet, `siteId` says at which site its zero is shown. */
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers the row from these.
+
 function levelFields(siteId: SQL<string>) {
   return {
     productId: products.id,

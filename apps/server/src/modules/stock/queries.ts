@@ -4,12 +4,12 @@ import { shortNumber } from '@factory-ops/domain/stock/movements';
 import type { Movement, MovementQuery, Transfer } from '@factory-ops/domain/stock/schemas';
 import { and, eq, getTableColumns, gte, isNull, lt, sql } from 'drizzle-orm';
 
+import { batchesOfMovement, isReversed } from './ledger';
+import { stockMovements } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, matching, searching } from '../../platform/database/lists';
 import { found } from '../../platform/database/records';
 import { products } from '../products/tables';
-import { batchesOfMovement, isReversed } from './ledger';
-import { stockMovements } from './tables';
 
 const { companyId: _companyId, position, ...columns } = getTableColumns(stockMovements);
 const fields = {

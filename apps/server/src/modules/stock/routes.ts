@@ -21,8 +21,6 @@ import {
   withReason,
 } from '@factory-ops/domain/stock/schemas';
 
-import { resource } from '../../platform/http/resource';
-import { read, write } from '../../platform/http/routes';
 import { getBatch, listBatches } from './batches';
 import { releaseBatch } from './holds';
 import { getLevel, getLevelHistory, listLevels, listRecentLevels, setLimits, summarizeStock } from './levels';
@@ -30,6 +28,8 @@ import { getMovement, getTransfer, listMovements } from './queries';
 import { createCount, createMovement, createTransfer, reverseMovement } from './service';
 import { listToBuy } from './to-buy';
 import { traceBatch } from './trace';
+import { resource } from '../../platform/http/resource';
+import { read, write } from '../../platform/http/routes';
 
 const needs = 'stock.read';
 

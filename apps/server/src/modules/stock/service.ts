@@ -4,13 +4,13 @@ import { entryTime, isCustomerReturn, shortNumber } from '@factory-ops/domain/st
 import type { NewCount, NewMovement, NewTransfer, WithReason } from '@factory-ops/domain/stock/schemas';
 import { and, eq } from 'drizzle-orm';
 
-import type { MemberContext } from '../../platform/context';
-import { found } from '../../platform/database/records';
-import { orderLines } from '../orders/tables';
 import { listBatches } from './batches';
 import { lockStock, postMovements, reverseMovements } from './ledger';
 import { getLevel } from './levels';
 import { stockMovements } from './tables';
+import type { MemberContext } from '../../platform/context';
+import { found } from '../../platform/database/records';
+import { orderLines } from '../orders/tables';
 
 /** What leaves for an order's customer must be a dispatch, or the order would never count it. */
 async function refuseDisguisedDispatch(

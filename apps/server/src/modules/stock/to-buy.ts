@@ -2,9 +2,9 @@ import { quantityToBuy } from '@factory-ops/domain/stock/levels';
 import type { ToBuyItem } from '@factory-ops/domain/stock/schemas';
 import { sql } from 'drizzle-orm';
 
+import { isListedLevel } from './levels';
 import type { MemberContext } from '../../platform/context';
 import { openOrderNeeds } from '../orders/materials';
-import { isListedLevel } from './levels';
 
 type Row = Omit<ToBuyItem, 'quantity'> & { needed: number; min: number };
 

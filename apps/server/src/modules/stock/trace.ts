@@ -1,8 +1,8 @@
 import type { BatchTrace, TraceLine } from '@factory-ops/domain/stock/schemas';
 import { type SQL, sql } from 'drizzle-orm';
 
-import type { MemberContext } from '../../platform/context';
 import { getBatch } from './batches';
+import type { MemberContext } from '../../platform/context';
 
 const MAX_GENERATIONS = 6;
 const MAX_BATCHES = 300;
