@@ -1,9 +1,9 @@
+import { endingOf, roomOn, totalFor } from './quantities';
+import type { NewDispatch, Order, OrderLine } from './schemas';
 import { formatQuantity, subtract, sum } from '../common/decimal';
 import { nameKey } from '../common/names';
 import type { Problem } from '../common/problems';
 import { can, type Role } from '../company/permissions';
-import { endingOf, roomOn, totalFor } from './quantities';
-import type { NewDispatch, Order, OrderLine } from './schemas';
 
 export type FieldProblem = Problem & { field?: string };
 type Parts = NewDispatch['lines'];

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 
+import type { OrderMaterial } from './schemas';
 import { QUANTITY_PLACES, subtract } from '../common/decimal';
 import type { Recipe } from '../products/schemas';
-import type { OrderMaterial } from './schemas';
 
 /** `quantity` of the material makes `per` units. `unused` was issued to the order by hand and is still at the line. */
 export interface RecipePart {

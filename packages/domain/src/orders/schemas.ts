@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ORDER_STATUSES } from './status';
 import { because } from '../common/issues';
 import {
   clearable,
@@ -17,7 +18,6 @@ import {
   text,
   version,
 } from '../common/schemas';
-import { ORDER_STATUSES } from './status';
 
 export const MAX_ORDER_LINES = 100;
 

@@ -1,6 +1,6 @@
+import { dispatches, dispatchLines } from './tables';
 import { atOwnSite, may, tableAccess } from '../../platform/database/policies';
 import { OF_A_VISIBLE_ORDER } from '../orders/access';
-import { dispatches, dispatchLines } from './tables';
 
 export const dispatchAccess = [
   tableAccess(dispatches, {

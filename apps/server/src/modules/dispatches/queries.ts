@@ -1,10 +1,10 @@
 import type { Dispatch } from '@factory-ops/domain/orders/schemas';
 import { eq, sql } from 'drizzle-orm';
 
+import { dispatches } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { found } from '../../platform/database/records';
 import { entryFields, jsonList, jsonObject, PRODUCT_FIELDS, reasonOf } from '../orders/json';
-import { dispatches } from './tables';
 
 export const DISPATCH_JSON = jsonObject({
   ...entryFields('dispatches'),

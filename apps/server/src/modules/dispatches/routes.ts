@@ -1,10 +1,10 @@
 import { idParams } from '@factory-ops/domain/common/schemas';
 import { dispatch, newDispatch, voiding } from '@factory-ops/domain/orders/schemas';
 
-import { read, write } from '../../platform/http/routes';
-import { dispatchOrder } from '../orders/steps';
 import { getDispatch } from './queries';
 import { voidDispatch } from './service';
+import { read, write } from '../../platform/http/routes';
+import { dispatchOrder } from '../orders/steps';
 
 export const dispatchRoutes = [
   write({

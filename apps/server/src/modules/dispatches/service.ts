@@ -8,6 +8,8 @@ import type { NewDispatch, Order } from '@factory-ops/domain/orders/schemas';
 import { hasEnded, takesDispatch } from '@factory-ops/domain/orders/status';
 import { entryTime } from '@factory-ops/domain/stock/movements';
 
+import { getDispatch } from './queries';
+import { dispatches, dispatchLines } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { found } from '../../platform/database/records';
 import { addToLines } from '../orders/lines';
@@ -16,8 +18,6 @@ import { keepReason, updateOrder } from '../orders/records';
 import { voidEntry } from '../orders/voids';
 import { requireWritableSite } from '../sites/service';
 import { type Entry, postMovements, trackedProducts } from '../stock/ledger';
-import { getDispatch } from './queries';
-import { dispatches, dispatchLines } from './tables';
 
 interface Batch {
   batchNo: string;

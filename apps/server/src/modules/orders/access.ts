@@ -1,5 +1,5 @@
-import { CALLER, may, readAndManage, tableAccess } from '../../platform/database/policies';
 import { entryReasons, orderEvents, orderLines, orderMaterials, orders } from './tables';
+import { CALLER, may, readAndManage, tableAccess } from '../../platform/database/policies';
 
 const STAFF = may('orders.advance');
 const ADMIN = may('orders.manage');

@@ -1,6 +1,6 @@
-import type { Module } from '../../platform/module';
 import { orderAccess } from './access';
 import { orderRoutes } from './routes';
+import type { Module } from '../../platform/module';
 
 export const orderModule: Module = {
   routes: orderRoutes,

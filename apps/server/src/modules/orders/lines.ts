@@ -5,10 +5,10 @@ import { Refusal } from '@factory-ops/domain/common/refusal';
 import type { NewOrderLine, Order, OrderLine } from '@factory-ops/domain/orders/schemas';
 import { inArray, sql } from 'drizzle-orm';
 
+import { orderLines } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { found } from '../../platform/database/records';
 import { products } from '../products/tables';
-import { orderLines } from './tables';
 
 type StoredOrder = Pick<Order, 'id' | 'lines' | 'production' | 'dispatches'>;
 

@@ -2,9 +2,9 @@ import { type Day, financialYearOf } from '@factory-ops/domain/common/days';
 import { documentNumber, type Series } from '@factory-ops/domain/orders/numbers';
 import { eq, max, sql } from 'drizzle-orm';
 
+import { orders } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { dispatches } from '../dispatches/tables';
-import { orders } from './tables';
 
 const TABLES = { WO: orders, DN: dispatches };
 

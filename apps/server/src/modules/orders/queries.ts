@@ -4,16 +4,16 @@ import type { Order, OrderCounts, OrderQuery, OrderSummary } from '@factory-ops/
 import { ORDER_STATUSES } from '@factory-ops/domain/orders/status';
 import { and, eq, not, or, type SQL, sql } from 'drizzle-orm';
 
+import { isoTime, jsonList, jsonObject, nameOf, PRODUCT_FIELDS, reasonOf } from './json';
+import { MATERIALS_JSON } from './materials';
+import { isOpenOrder } from './open';
+import { orders } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, matching, searching } from '../../platform/database/lists';
 import { found } from '../../platform/database/records';
 import { DISPATCH_JSON } from '../dispatches/queries';
 import { partnerNames } from '../partners/views';
 import { PRODUCTION_JSON } from '../production/queries';
-import { isoTime, jsonList, jsonObject, nameOf, PRODUCT_FIELDS, reasonOf } from './json';
-import { MATERIALS_JSON } from './materials';
-import { isOpenOrder } from './open';
-import { orders } from './tables';
 
 const LINES_JSON = jsonList(
   jsonObject({

@@ -2,10 +2,10 @@ import { Refusal } from '@factory-ops/domain/common/refusal';
 import type { Order } from '@factory-ops/domain/orders/schemas';
 import { eq } from 'drizzle-orm';
 
-import type { MemberContext } from '../../platform/context';
-import { lockRecord } from '../../platform/database/records';
 import { getOrder } from './queries';
 import { entryReasons, orders } from './tables';
+import type { MemberContext } from '../../platform/context';
+import { lockRecord } from '../../platform/database/records';
 
 /**
  * Every write to an order starts here. Locks are always taken in the same sequence, which rules out

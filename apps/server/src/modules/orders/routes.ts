@@ -12,12 +12,12 @@ import {
   orderSummary,
 } from '@factory-ops/domain/orders/schemas';
 
-import { resource } from '../../platform/http/resource';
-import { read, write } from '../../platform/http/routes';
 import { nextNumber } from './numbers';
 import { countOrders, getOrder, listOrders } from './queries';
 import { changeOrder, createOrder, removeOrder } from './service';
 import { stepOrder } from './steps';
+import { resource } from '../../platform/http/resource';
+import { read, write } from '../../platform/http/routes';
 
 export const orderRoutes = [
   ...resource({

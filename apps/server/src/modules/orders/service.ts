@@ -6,12 +6,12 @@ import type { NewOrder, OrderChanges } from '@factory-ops/domain/orders/schemas'
 import { hasEnded, isOpen } from '@factory-ops/domain/orders/status';
 import { eq } from 'drizzle-orm';
 
-import type { MemberContext } from '../../platform/context';
-import { requireCustomer } from '../partners/service';
 import { copyRecipes, saveLines } from './lines';
 import { claimNumber } from './numbers';
 import { lockOrder, updateOrder } from './records';
 import { orders } from './tables';
+import type { MemberContext } from '../../platform/context';
+import { requireCustomer } from '../partners/service';
 
 function numberColumns(
   number: string,

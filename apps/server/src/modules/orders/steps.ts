@@ -1,18 +1,18 @@
 import { Refusal } from '@factory-ops/domain/common/refusal';
+import { mayWriteAt } from '@factory-ops/domain/company/permissions';
 import { shortEndingProblem } from '@factory-ops/domain/orders/dispatching';
 import { endingOf } from '@factory-ops/domain/orders/quantities';
 import type { NewDispatch, Order, OrderStep } from '@factory-ops/domain/orders/schemas';
 import { hasEnded, isStep, mayStepTo } from '@factory-ops/domain/orders/status';
-import { mayWriteAt } from '@factory-ops/domain/company/permissions';
 import { eq } from 'drizzle-orm';
 
-import type { MemberContext } from '../../platform/context';
-import { sendGoods } from '../dispatches/service';
-import { siteNames } from '../sites/views';
 import { copyRecipes } from './lines';
 import { getOrder } from './queries';
 import { keepReason, lockOrder, updateOrder } from './records';
 import { orderEvents } from './tables';
+import type { MemberContext } from '../../platform/context';
+import { sendGoods } from '../dispatches/service';
+import { siteNames } from '../sites/views';
 
 async function recordStep(
   context: MemberContext,

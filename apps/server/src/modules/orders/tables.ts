@@ -12,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import { isOpenOrder } from './open';
 import {
   companyId,
   createdAt,
@@ -22,7 +23,6 @@ import {
   recordKey,
   reference,
 } from '../../platform/database/columns';
-import { isOpenOrder } from './open';
 import { members } from '../members/tables';
 import { partners } from '../partners/tables';
 import { products } from '../products/tables';

@@ -1,11 +1,11 @@
 import { Refusal } from '@factory-ops/domain/common/refusal';
 import { and, eq, isNull } from 'drizzle-orm';
 
+import { keepReason, lockOrder, updateOrder } from './records';
 import type { MemberContext } from '../../platform/context';
 import { dispatches } from '../dispatches/tables';
 import { productionEntries } from '../production/tables';
 import { reverseMovements } from '../stock/ledger';
-import { keepReason, lockOrder, updateOrder } from './records';
 
 const TABLES = { dispatch: dispatches, production: productionEntries };
 

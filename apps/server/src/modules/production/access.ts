@@ -1,6 +1,6 @@
+import { productionEntries, productionMaterials } from './tables';
 import { atOwnSite, may, tableAccess } from '../../platform/database/policies';
 import { OF_A_VISIBLE_ORDER } from '../orders/access';
-import { productionEntries, productionMaterials } from './tables';
 
 export const productionAccess = [
   tableAccess(productionEntries, {

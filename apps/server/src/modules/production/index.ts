@@ -1,6 +1,6 @@
-import type { Module } from '../../platform/module';
 import { productionAccess } from './access';
 import { productionRoutes } from './routes';
+import type { Module } from '../../platform/module';
 
 export const productionModule: Module = {
   routes: productionRoutes,

@@ -1,10 +1,10 @@
 import type { ProductionEntry } from '@factory-ops/domain/orders/schemas';
 import { eq, sql } from 'drizzle-orm';
 
+import { productionEntries } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { found } from '../../platform/database/records';
 import { entryFields, jsonObject, PRODUCT_FIELDS } from '../orders/json';
-import { productionEntries } from './tables';
 
 export const PRODUCTION_JSON = `(select ${jsonObject({
   ...entryFields('production_entries'),

@@ -6,9 +6,9 @@ import {
   voiding,
 } from '@factory-ops/domain/orders/schemas';
 
-import { read, write } from '../../platform/http/routes';
 import { getProductionEntry } from './queries';
 import { produceForOrder, produceForStock, voidProduction } from './service';
+import { read, write } from '../../platform/http/routes';
 
 export const productionRoutes = [
   write({

@@ -14,6 +14,8 @@ import type {
 import { hasEnded, takesProduction } from '@factory-ops/domain/orders/status';
 import { entryTime } from '@factory-ops/domain/stock/movements';
 
+import { getProductionEntry } from './queries';
+import { productionEntries, productionMaterials } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { found } from '../../platform/database/records';
 import { addToLines } from '../orders/lines';
@@ -22,8 +24,6 @@ import { voidEntry } from '../orders/voids';
 import { getProduct } from '../products/queries';
 import { requireWritableSite } from '../sites/service';
 import { type Entry, postMovements } from '../stock/ledger';
-import { getProductionEntry } from './queries';
-import { productionEntries, productionMaterials } from './tables';
 
 interface Target {
   productId: string;
