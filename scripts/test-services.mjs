@@ -16,7 +16,7 @@ main(async () => {
   const filters = chosen.length > 0 ? chosen : [isFull ? DRILLS : 'apps/server'];
   // These tests mostly wait for other processes, so Vitest's spare core is put to use.
   const env = {
-    DRILLS: isFull ? 'full' : 'short',
+    AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true', DRILLS: isFull ? 'full' : 'short',
     VITEST_MAX_WORKERS: process.env.VITEST_MAX_WORKERS ?? availableParallelism(),
   };
 

@@ -8,7 +8,7 @@ import { ROOT } from './run.mjs';
 /** Bundles our own code. The server's dependencies stay outside, since some carry binaries. */
 export async function bundleServer() {
   const folder = path.join(ROOT, 'apps/server');
-  const { dependencies } = JSON.parse(readFileSync(path.join(folder, 'package.json'), 'utf8'));
+  const dependencies = ['apps/server', 'packages/domain'].flatMap((workspace) => Object.keys(JSON.parse(readFileSync(path.join(ROOT, workspace, 'package.json'), 'utf8')).dependencies));
   rmSync(path.join(folder, 'dist'), { recursive: true, force: true });
   await build({
     absWorkingDir: folder,
@@ -20,6 +20,6 @@ export async function bundleServer() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: Object.keys(dependencies).filter((name) => !name.startsWith('@factory-ops/')),
+    external: dependencies.filter((name) => !name.startsWith('@factory-ops/')),
   });
 }

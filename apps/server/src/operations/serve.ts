@@ -11,6 +11,7 @@ import { openControl } from './control';
 import { keepUp } from './upkeep';
 
 const STOP_DEADLINE_MS = 20_000;
+const IDLE_CHECK_MS = 100;
 const RESTART_PAUSE_MS = 1000;
 
 function announce(address: string): void {
@@ -39,6 +40,7 @@ async function serveHere(settings: Settings): Promise<void> {
   await once(stop, 'abort');
   // Requests under way may finish. A slow one is cut off, and its sender retries.
   setTimeout(() => app.server.closeAllConnections(), STOP_DEADLINE_MS);
+  setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
   await app.close();
   await closeControl?.();
   await services.database.close();

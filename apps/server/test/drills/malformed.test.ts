@@ -128,6 +128,9 @@ function requestsFor({ people, known }) {
   });
 }
 
+/** Deleting and signing out come last, or little would be left for the others to reach. */
+const turnOf = ({ method, url }) => Number(method === 'DELETE') + 2 * Number(/^\/(me\?|auth\/signout)/.test(url));
+
 test(
   'malformed requests give no 5xx, and change nothing when refused',
   { timeout: DRILL_TIMEOUT },
@@ -149,8 +152,7 @@ test(
         seed,
         numRuns: REQUESTS_PER_COMPANY,
       });
-      // Deleting comes last, or little would be left for the others to reach.
-      requests.sort((one, other) => Number(one.method === 'DELETE') - Number(other.method === 'DELETE'));
+      requests.sort((one, other) => turnOf(one) - turnOf(other));
       let before = await stateOfData();
       for (const request of requests) {
         const { statusCode, body } = await server.app.inject(request);

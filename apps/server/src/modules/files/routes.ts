@@ -40,7 +40,7 @@ export const fileRoutes = [
           .header('content-disposition', contentDisposition(file.name))
           .header('content-security-policy', "sandbox; default-src 'none'")
           // Devices are shared, and the right to read can end. The app keeps a cache that it clears at sign-out.
-          .header('cache-control', 'no-store')
+          .header('cache-control', 'no-store, no-transform')
           .send(bytes)
       );
     },

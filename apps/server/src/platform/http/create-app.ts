@@ -89,7 +89,7 @@ export async function createApp({
     reply.header('cache-control', 'no-store');
   });
   await applyLimits(app);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false, respectNoTransform: true });
   await app.register(multipart, {
     limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1000 },
   });
