@@ -2,8 +2,8 @@
 import { main, ROOT } from './lib/run.mjs';
 import { buildApp, buildServer, installPackages } from './lib/set-up.mjs';
 
-const { npm_command: command, npm_config_local_prefix: project } = process.env;
-const isPacking = command === 'pack' || command === 'publish' || project !== ROOT;
+const isPacking =
+  ['pack', 'publish'].includes(process.env.npm_command) || process.env.npm_config_local_prefix !== ROOT;
 
 if (isPacking) {
   main(async () => {

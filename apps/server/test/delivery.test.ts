@@ -6,10 +6,10 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 
-import { deliveryFor } from '../src/platform/delivery/delivery';
-import { readSettings } from '../src/platform/settings';
 import { createFactory } from './support/people';
 import { useServer } from './support/use-server';
+import { deliveryFor } from '../src/platform/delivery/delivery';
+import { readSettings } from '../src/platform/settings';
 
 const server = await useServer();
 const mails = [];

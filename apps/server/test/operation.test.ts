@@ -4,12 +4,12 @@ import { Readable } from 'node:stream';
 import Papa from 'papaparse';
 import { describe, expect, test, vi } from 'vitest';
 
-import { findFaults } from '../src/operations/check';
-import { sweepIfDue } from '../src/operations/upkeep';
 import { unzip } from './support/archives';
 import { formWith, sendPhoto } from './support/files';
 import { createFactory } from './support/people';
 import { useServer } from './support/use-server';
+import { findFaults } from '../src/operations/check';
+import { sweepIfDue } from '../src/operations/upkeep';
 
 const server = await useServer({
   environment: { STORAGE_QUOTA_MB: '1', REQUESTS_PER_MINUTE: '5', TRUSTED_PROXIES: '10.0.0.0/8' },

@@ -3,13 +3,13 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 
+import { FILES_FOLDER, MANIFEST, type Manifest, SHORT_LIVED_TABLES, tableEntry } from './backup-format';
 import { companyIds, type CompanyFiles, filesOf, takeInventory } from '../modules/storage/inventory';
 import { streamArchive } from '../platform/archive';
 import type { Services } from '../platform/context';
 import { pagesOf, SNAPSHOT, type TableShape, tablesOf } from '../platform/database/catalogue';
 import type { Transaction } from '../platform/database/database';
 import { APPLIED_MIGRATIONS } from '../platform/database/migrate';
-import { FILES_FOLDER, MANIFEST, type Manifest, SHORT_LIVED_TABLES, tableEntry } from './backup-format';
 
 async function saveTable(
   tx: Transaction,

@@ -9,10 +9,10 @@ import { pipeline } from 'node:stream/promises';
 
 import type { FastifyBaseLogger } from 'fastify';
 
-import type { Services } from '../platform/context';
-import { StartError } from '../platform/start-error';
 import { streamBackup } from './backup';
 import { findFaults } from './check';
+import type { Services } from '../platform/context';
+import { StartError } from '../platform/start-error';
 
 /** What the command line can ask of the data. */
 export const TASKS = {

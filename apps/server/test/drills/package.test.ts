@@ -13,7 +13,7 @@ import { command, DRILL_TIMEOUT, isFull, newFolder, report, serve } from './supp
 vi.setConfig({ testTimeout: DRILL_TIMEOUT * 2 });
 const manifestOf = (folder) => JSON.parse(readFileSync(path.join(ROOT, folder, 'package.json'), 'utf8'));
 // Vitest's own NODE_ENV would change how the app is built.
-const { NODE_ENV: _mode, ...env } = process.env;
+const env = { ...process.env, NODE_ENV: undefined };
 const npm = (cwd, ...args) => promisify(execFile)('npm', args, { cwd, env, maxBuffer: 1e8 });
 
 async function installAndWork(source: string) {

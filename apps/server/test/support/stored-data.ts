@@ -10,6 +10,9 @@ import zlib from 'node:zlib';
 
 import { Outbox } from '@factory-ops/outbox/outbox';
 
+import { runCoreJob } from './core-job';
+import { formWith, plainImage } from './files';
+import { signIn } from './people';
 import { modules } from '../../src/modules';
 import { streamBackup } from '../../src/operations/backup';
 import { findFaults } from '../../src/operations/check';
@@ -17,9 +20,6 @@ import { restoreFrom } from '../../src/operations/commands';
 import { createApp } from '../../src/platform/http/create-app';
 import { readSettings } from '../../src/platform/settings';
 import { openServices } from '../../src/server';
-import { runCoreJob } from './core-job';
-import { formWith, plainImage } from './files';
-import { signIn } from './people';
 
 const CONTACT = 'admin@example.com';
 const MONTH_MS = 30 * 86_400_000;

@@ -1,6 +1,6 @@
+import { rateCounters, sessions, signInCodes, users } from './tables';
 import { NO_COMPANY } from '../../platform/context';
 import { CALLER, closedTable, ownerFunction, tableAccess } from '../../platform/database/policies';
-import { rateCounters, sessions, signInCodes, users } from './tables';
 
 /** Opens a request: finds the sign-in and the membership, and tells the policies who is asking. */
 const enter = ownerFunction(

@@ -5,12 +5,12 @@ import type { CodeEntry, CodeSent, Tokens } from '@factory-ops/domain/auth/schem
 import { Refusal } from '@factory-ops/domain/common/refusal';
 import { eq, sql } from 'drizzle-orm';
 
-import type { Services } from '../../platform/context';
-import { carrierFor } from '../../platform/delivery/delivery';
-import { Outage } from '../../platform/outage';
 import { countAttempt, countSms, HOUR, uncount } from './limits';
 import { openSession } from './sessions';
 import { rateCounters, signInCodes } from './tables';
+import type { Services } from '../../platform/context';
+import { carrierFor } from '../../platform/delivery/delivery';
+import { Outage } from '../../platform/outage';
 
 const CODES_PER_CONTACT_HOUR = 10;
 const GUESSES_PER_SIGN_IN = 2;

@@ -2,11 +2,11 @@ import { dayOf } from '@factory-ops/domain/common/days';
 import { Refusal } from '@factory-ops/domain/common/refusal';
 import { eq, sql } from 'drizzle-orm';
 
+import { rateCounters } from './tables';
 import type { Services } from '../../platform/context';
 import type { Transaction } from '../../platform/database/database';
 import { found } from '../../platform/database/records';
 import { Outage } from '../../platform/outage';
-import { rateCounters } from './tables';
 
 export const HOUR = 3600;
 export const DAY = 24 * HOUR;

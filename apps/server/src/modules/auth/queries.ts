@@ -2,9 +2,9 @@ import { contactKind } from '@factory-ops/domain/auth/rules';
 import type { Me, Membership } from '@factory-ops/domain/auth/schemas';
 import { sql } from 'drizzle-orm';
 
+import { users } from './tables';
 import type { UserContext } from '../../platform/context';
 import { found } from '../../platform/database/records';
-import { users } from './tables';
 
 /** A stored contact as the two fields that the API has for it. */
 export function contactFields(contact: string | null): { email: string | null; phone: string | null } {

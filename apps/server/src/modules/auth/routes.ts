@@ -8,12 +8,12 @@ import {
   tokens,
 } from '@factory-ops/domain/auth/schemas';
 
-import { callerOf } from '../../platform/http/caller';
-import { addressOf } from '../../platform/http/limits';
-import { custom, read } from '../../platform/http/routes';
 import { redeemCode, sendCode } from './codes';
 import { getMe } from './queries';
 import { endSession, refreshSession } from './sessions';
+import { callerOf } from '../../platform/http/caller';
+import { addressOf } from '../../platform/http/limits';
+import { custom, read } from '../../platform/http/routes';
 
 export const authRoutes = [
   custom({

@@ -3,10 +3,10 @@ import type { Tokens } from '@factory-ops/domain/auth/schemas';
 import { Refusal } from '@factory-ops/domain/common/refusal';
 import { eq, sql } from 'drizzle-orm';
 
+import { sessions, users } from './tables';
 import type { Services } from '../../platform/context';
 import type { Transaction } from '../../platform/database/database';
 import { found } from '../../platform/database/records';
-import { sessions, users } from './tables';
 
 function tokensFor({ signer, clock }: Services, sessionId: string, generation: number): Tokens {
   return {

@@ -1,8 +1,8 @@
 import { subDays } from 'date-fns';
 import { lt } from 'drizzle-orm';
 
-import type { Services } from '../../platform/context';
 import { rateCounters, sessions, signInCodes } from './tables';
+import type { Services } from '../../platform/context';
 
 const UNUSED_SIGN_IN_DAYS = 180;
 

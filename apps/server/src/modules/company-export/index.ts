@@ -1,10 +1,10 @@
 import { dayOf } from '@factory-ops/domain/common/days';
 import { exportQuery } from '@factory-ops/domain/company/schemas';
 
+import { exportCompany } from './service';
 import { custom, inScope } from '../../platform/http/routes';
 import type { Module } from '../../platform/module';
 import { countAttempt, HOUR } from '../auth/limits';
-import { exportCompany } from './service';
 
 const EXPORTS_PER_HOUR = 10;
 

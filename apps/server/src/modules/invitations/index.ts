@@ -1,9 +1,9 @@
 import { idParams } from '@factory-ops/domain/common/schemas';
 import { invitationSent } from '@factory-ops/domain/company/schemas';
 
+import { sendInvitation } from './service';
 import { custom } from '../../platform/http/routes';
 import type { Module } from '../../platform/module';
-import { sendInvitation } from './service';
 
 export const invitationModule: Module = {
   access: [],

@@ -1,5 +1,5 @@
-import { closedTable, may, ownerFunction, tableAccess } from '../../platform/database/policies';
 import { discardedFiles, storageUse } from './tables';
+import { closedTable, may, ownerFunction, tableAccess } from '../../platform/database/policies';
 
 export const storageAccess = [
   tableAccess(storageUse, { select: may('files.upload') }),

@@ -1,4 +1,4 @@
-import type { Module } from '../../platform/module';
 import { storageAccess } from './access';
+import type { Module } from '../../platform/module';
 
 export const storageModule: Module = { routes: [], access: storageAccess };

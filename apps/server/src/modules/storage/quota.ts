@@ -1,10 +1,10 @@
 import { Refusal } from '@factory-ops/domain/common/refusal';
 import { eq } from 'drizzle-orm';
 
+import { storageUse } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { MEGABYTE } from '../../platform/disk';
 import { files } from '../files/tables';
-import { storageUse } from './tables';
 
 /** Comes before the write's receipt, so that the same upload succeeds once there is room. */
 export async function requireQuota(

@@ -1,11 +1,11 @@
 import { subDays } from 'date-fns';
 import { and, eq, lt, notExists } from 'drizzle-orm';
 
+import { filesByCompany, takeInventory } from './inventory';
+import { discardedFiles } from './tables';
 import type { Services } from '../../platform/context';
 import { storeKeysOf } from '../files/store-keys';
 import { fileLinks, files } from '../files/tables';
-import { filesByCompany, takeInventory } from './inventory';
-import { discardedFiles } from './tables';
 
 /** A phone may send its photos, and then stay offline for a month before it sends their record. */
 const UNATTACHED_DAYS = 45;

@@ -11,9 +11,9 @@ import {
   type Services,
   type UserContext,
 } from '../context';
-import { writeOnce } from '../receipts/write-once';
 import { callerOf } from './caller';
 import { refusalOf, statusOf, writeIdOf } from './errors';
+import { writeOnce } from '../receipts/write-once';
 
 export type Route = RouteOptions;
 

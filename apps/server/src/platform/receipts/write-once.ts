@@ -4,9 +4,9 @@ import { type ErrorBody, Refusal } from '@factory-ops/domain/common/refusal';
 import { eq } from 'drizzle-orm';
 
 import type { UserContext } from '../context';
+import { receipts } from './tables';
 import { CALLER, tableAccess } from '../database/policies';
 import { found } from '../database/records';
-import { receipts } from './tables';
 
 const OWN = `user_id = ${CALLER.user}`;
 export const receiptAccess = tableAccess(receipts, { select: OWN, insert: OWN });

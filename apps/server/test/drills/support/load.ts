@@ -3,10 +3,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expect, onTestFinished } from 'vitest';
 
-import { unzip } from '../../support/archives';
-import { formWith } from '../../support/files';
 import type { RealFactory } from './client';
 import { until } from './processes';
+import { unzip } from '../../support/archives';
+import { formWith } from '../../support/files';
 
 const WRITERS = 6;
 const contentOf = (id: string) => `${id}\n`.repeat(1500);
