@@ -27,6 +27,8 @@ const commonProblems = {
   disk_full: 'The server’s disk is full. Tell the person who runs it',
   storage_quota:
     'Your company has used its {{megabytes}} MB for files. Ask the person who runs the server for more',
+  unreachable: 'The server cannot be reached. Check your connection and try again',
+  app_error: 'Something went wrong. Please try again',
   invalid: 'This is not valid',
   in_use: 'Other records use this one, so it cannot be deleted',
   unknown_reference: 'This no longer exists. Choose another',

@@ -1,0 +1,24 @@
+import { problemTexts } from '@factory-ops/domain/common/problems';
+
+import { common, places, roles } from './common';
+import { home } from './home';
+import { instruments } from './instruments';
+import { partners } from './partners';
+import { pickers } from './pickers';
+import { settings } from './settings';
+import { signIn } from './sign-in';
+import { tests } from './tests';
+
+export const en = {
+  problems: problemTexts,
+  common,
+  places,
+  roles,
+  signIn,
+  home,
+  pickers,
+  partners,
+  tests,
+  instruments,
+  settings,
+};

@@ -1,0 +1,4 @@
+export const instruments = {
+  reminderTitle: 'Calibration due: {{name}}',
+  reminderBody: '{{serial}} at {{site}} is due on {{date}}',
+};

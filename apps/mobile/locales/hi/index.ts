@@ -1,0 +1,28 @@
+// The Hindi text is machine-translated.
+import { common, commonProblems, places, roles } from './common';
+import { home } from './home';
+import { instruments } from './instruments';
+import { partners } from './partners';
+import { pickers } from './pickers';
+import { settings } from './settings';
+import { signIn, signInProblems } from './sign-in';
+import { tests } from './tests';
+
+const problems = {
+  ...commonProblems,
+  ...signInProblems,
+};
+
+export const hi = {
+  problems,
+  common,
+  places,
+  roles,
+  signIn,
+  home,
+  pickers,
+  partners,
+  tests,
+  instruments,
+  settings,
+};

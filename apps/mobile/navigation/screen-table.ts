@@ -1,0 +1,9 @@
+import { homeScreens } from '@/screens/home/routes';
+import { partnerScreens } from '@/screens/partners/routes';
+
+import type { ScreenTable } from './types';
+
+export const SCREENS: ScreenTable = {
+  ...homeScreens,
+  ...partnerScreens,
+};
