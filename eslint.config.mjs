@@ -1,6 +1,6 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import i18next from 'eslint-plugin-i18next';
-import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const SOURCE = ['apps/server/src/**/*.ts', 'packages/*/src/**/*.ts', 'apps/mobile/**/*.{ts,tsx}'];

@@ -22,6 +22,7 @@ export type Open = (screen?: string, options?: OpenOptions) => Promise<Page>;
 
 export const test = base.extend<{ factory: Factory; open: Open }, { server: Server }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
       const server = await startStandIn({
         webRoot: path.resolve(import.meta.dirname, '../../apps/mobile/dist'),

@@ -11,7 +11,9 @@ import { useWide } from '@/hooks/use-wide';
 import { navigationRef, TABS_ROUTE } from './go';
 import { lazyScreen } from './lazy-screen';
 import { linkingFor, stackScreensFor } from './links';
+import { ShortcutsContext } from './places';
 import { Rail } from './rail';
+import { shortcutsFor } from './role-places';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator();
@@ -28,6 +30,7 @@ export function CompanyNavigator(): ReactElement {
     [base, colors],
   );
   const linking = useMemo(() => linkingFor(role), [role]);
+  const shortcuts = useMemo(() => shortcutsFor(role), [role]);
   const [currentScreen, setCurrentScreen] = useState<string>();
   const noteScreen = (): void => setCurrentScreen(navigationRef.getCurrentRoute()?.name);
 
@@ -35,21 +38,23 @@ export function CompanyNavigator(): ReactElement {
     <View style={styles.row}>
       {wide && <Rail currentScreen={currentScreen} />}
       <View role="main" style={styles.fill}>
-        <NavigationContainer
-          ref={navigationRef}
-          theme={theme}
-          linking={linking}
-          documentTitle={{ formatter: () => t('common.appName') }}
-          onReady={noteScreen}
-          onStateChange={noteScreen}
-        >
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name={TABS_ROUTE} component={Tabs} />
-            {stackScreensFor(role).map(([name, { load }]) => (
-              <Stack.Screen key={name} name={name} component={lazyScreen(load)} />
-            ))}
-          </Stack.Navigator>
-        </NavigationContainer>
+        <ShortcutsContext value={shortcuts}>
+          <NavigationContainer
+            ref={navigationRef}
+            theme={theme}
+            linking={linking}
+            documentTitle={{ formatter: () => t('common.appName') }}
+            onReady={noteScreen}
+            onStateChange={noteScreen}
+          >
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name={TABS_ROUTE} component={Tabs} />
+              {stackScreensFor(role).map(([name, { load }]) => (
+                <Stack.Screen key={name} name={name} component={lazyScreen(load)} />
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </ShortcutsContext>
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import { type LinkingOptions, type ParamListBase } from '@react-navigation/nativ
 import { LINK_BASE } from '@/lib/home-server';
 
 import { TABS_ROUTE } from './go';
-import { tabsFor } from './places';
+import { tabsFor } from './role-places';
 import { SCREENS } from './screen-table';
 import type { ScreenEntry } from './types';
 

@@ -1,9 +1,8 @@
-import { can, type Role } from '@factory-ops/domain/company/permissions';
+import { createContext } from 'react';
 
 import type { IconName } from '@/components/icon';
 import type { Tone } from '@/constants/colors';
 
-import { SCREENS } from './screen-table';
 import type { ScreenName } from './types';
 
 /** The screens that the tabs, the rail, Home and More lead to. */
@@ -28,30 +27,5 @@ export const PLACES = {
 
 export type Place = keyof typeof PLACES & ScreenName;
 
-function openTo(role: Role, names: string[]): Place[] {
-  return (names as Place[]).filter((name) => {
-    const screen = SCREENS[name];
-    return screen && can(role, screen.needs);
-  });
-}
-
-const VIEWER_PLACES = ['Orders', 'Uploads', 'Reports', 'Settings'];
-
-export function tabsFor(role: Role): Place[] {
-  return openTo(role, role === 'viewer' ? VIEWER_PLACES : ['Home', 'Orders', 'Stock', 'Uploads', 'More']);
-}
-
-export function railFor(role: Role): Place[] {
-  return openTo(
-    role,
-    role === 'viewer'
-      ? VIEWER_PLACES
-      : ['Home', 'Orders', 'Stock', 'Tests', 'Uploads', 'Products', 'Partners', 'Reports', 'More'],
-  );
-}
-
-/** Every place that is not a tab. */
-export function shortcutsFor(role: Role): Place[] {
-  const tabs = tabsFor(role);
-  return openTo(role, Object.keys(PLACES)).filter((place) => !tabs.includes(place));
-}
+/** The member's places that are not tabs. Screens get them from here, since the screen table imports the screens. */
+export const ShortcutsContext = createContext<Place[]>([]);

@@ -8,7 +8,7 @@ import { themedStyles } from '@/hooks/use-theme';
 
 import { type Destination, goAfresh } from './go';
 import { PlaceButton } from './place-button';
-import { railFor } from './places';
+import { railFor } from './role-places';
 import { SCREENS } from './screen-table';
 import type { ScreenName } from './types';
 

@@ -9,7 +9,8 @@ import { useWide } from '@/hooks/use-wide';
 
 import { lazyScreen } from './lazy-screen';
 import { PlaceButton } from './place-button';
-import { type Place, tabsFor } from './places';
+import type { Place } from './places';
+import { tabsFor } from './role-places';
 import { SCREENS } from './screen-table';
 
 const Tab = createBottomTabNavigator();

@@ -4,15 +4,17 @@ import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import { type Failure, toFailure } from '@/lib/failure';
 
 import type { Call } from './request';
-import { sessionRequest } from './session-request';
+import { type SessionDispatch, sessionRequest } from './session-request';
 
 export type Address = Pick<Call, 'path' | 'query'>;
 
-const baseQuery: BaseQueryFn<Call, unknown, Failure> = (call, { dispatch }) =>
-  dispatch(sessionRequest(call)).then(
-    (data) => ({ data }),
-    (error: unknown) => ({ error: toFailure(error) }),
-  );
+const baseQuery: BaseQueryFn<Call, unknown, Failure> = async (call, { dispatch }) => {
+  try {
+    return { data: await (dispatch as SessionDispatch)(sessionRequest(call)) };
+  } catch (error) {
+    return { error: toFailure(error) };
+  }
+};
 
 /** Every read is one record or one list, cached by its address. The files beside this one give them types. */
 export const api = createApi({

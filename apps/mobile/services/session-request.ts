@@ -1,11 +1,12 @@
 import type { Me } from '@factory-ops/domain/auth/schemas';
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
 import { toFailure } from '@/lib/failure';
 import { identified, type Session, signedOut } from '@/store/session';
 
 import { type Call, request } from './request';
 
+export type SessionDispatch = ThunkDispatch<{ session: Session }, undefined, UnknownAction>;
 export type SessionThunk<Result> = ThunkAction<
   Promise<Result>,
   { session: Session },

@@ -8,6 +8,6 @@ declare module '@/navigation/types' {
 }
 
 export const homeScreens: ScreenTable = {
-  Home: { path: 'home', needs: 'dashboard.read', load: () => import('./more-screen') },
+  Home: { path: 'home', needs: 'dashboard.read', load: () => import('./home-screen') },
   More: { path: 'more', needs: 'dashboard.read', load: () => import('./more-screen') },
 };

@@ -1,18 +1,17 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/layout';
 import { ActionTile } from '@/components/tiles';
-import { useMembership } from '@/hooks/use-membership';
 import { type Destination, go } from '@/navigation/go';
-import { PLACES, shortcutsFor } from '@/navigation/places';
+import { PLACES, ShortcutsContext } from '@/navigation/places';
 
 export function ShortcutGrid(): ReactElement {
   const { t } = useTranslation();
   return (
     <Row wrap gap="none" align="flex-start">
-      {shortcutsFor(useMembership().role).map((place) => (
+      {use(ShortcutsContext).map((place) => (
         <Row key={place} style={styles.cell}>
           <ActionTile
             {...PLACES[place]}

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '@/navigation/types';
+import type { ScreenEntry, ScreenTable } from '@/navigation/types';
 import type { PartnerFilters } from '@/services/partners';
 
 declare module '@/navigation/types' {
@@ -9,7 +9,7 @@ declare module '@/navigation/types' {
   }
 }
 
-const load = () => import('./partners-screen');
+const load: ScreenEntry['load'] = () => import('./partners-screen');
 
 export const partnerScreens: ScreenTable = {
   Partners: { path: 'partners', needs: 'partners.read', load },

@@ -1,5 +1,3 @@
-import type { Module } from '../platform/module';
-import { receiptAccess } from '../platform/receipts/write-once';
 import { accountModule } from './account';
 import { authModule } from './auth';
 import { companyModule } from './company';
@@ -21,9 +19,11 @@ import { reportModule } from './reports';
 import { siteModule } from './sites';
 import { stockModule } from './stock';
 import { storageModule } from './storage';
-import { uploadModule } from './uploads';
 import { taskModule } from './tasks';
 import { testModule } from './tests';
+import { uploadModule } from './uploads';
+import type { Module } from '../platform/module';
+import { receiptAccess } from '../platform/receipts/write-once';
 
 /** A module comes after those whose views and functions its policies use. */
 const areas: Module[] = [

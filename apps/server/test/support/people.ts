@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import type { StandIn } from './stand-in';
 import { openSession } from '../../src/modules/auth/sessions';
 import { asMember } from '../../src/platform/context';
-import type { StandIn } from './stand-in';
 
 /** A signed-in user of the API. `get`, `post` and the like give the body, and throw unless it is a success. */
 export async function signIn(server: StandIn, contact = `${randomUUID()}@example.com`) {

@@ -134,6 +134,7 @@ export async function companyRoutes(factory: Factory): Promise<Record<string, Ro
     ...collection('/members', { ...managed(ADMIN), list: ALL }),
     'POST /members/:id/invitation': [ADMIN, on('/members')],
     'GET /company/export': [ADMIN],
+    'GET /dashboard': [STAFF],
     ...collection('/partners', managed(STAFF)),
     ...collection('/products', managed(STAFF)),
 

@@ -6,13 +6,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { Refusal } from '@factory-ops/domain/common/refusal';
 
+import { openTestDatabase } from './databases';
 import { modules } from '../../src/modules';
 import type { Delivery } from '../../src/platform/delivery/delivery';
 import { diskStore } from '../../src/platform/file-store/disk-store';
 import { createApp } from '../../src/platform/http/create-app';
 import { readSettings } from '../../src/platform/settings';
 import { signerFor } from '../../src/platform/signer';
-import { openTestDatabase } from './databases';
 
 /** Spoils the next `times` requests whose "METHOD /path" matches. */
 export interface Fault {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import { CODE_DIGITS, contactKind } from './rules';
 import { email, phone } from '../common/contacts';
 import { because, check, report } from '../common/issues';
 import { freeText, text } from '../common/schemas';
 import { toAsciiDigits } from '../common/typed-number';
 import { ROLES } from '../company/permissions';
-import { CODE_DIGITS, contactKind } from './rules';
 
 export const contact = z.string().transform((typed, context) => {
   const { value, problems } = check(contactKind(typed) === 'email' ? email : phone, typed);

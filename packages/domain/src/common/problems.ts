@@ -1,15 +1,15 @@
 import { authProblems } from '../auth/problems';
 import { companyProblems } from '../company/problems';
 import { fileProblems } from '../files/problems';
-import { orderProblems } from '../orders/problems';
+import { importProblems } from '../imports/problems';
 import { instrumentProblems } from '../instruments/problems';
+import { orderProblems } from '../orders/problems';
 import { productProblems } from '../products/problems';
 import { receivableProblems } from '../receivables/problems';
-import { importProblems } from '../imports/problems';
 import { reportProblems } from '../reports/problems';
 import { stockProblems } from '../stock/problems';
-import { uploadProblems } from '../uploads/problems';
 import { testProblems } from '../tests/problems';
+import { uploadProblems } from '../uploads/problems';
 
 const commonProblems = {
   unreadable: 'The request could not be read',

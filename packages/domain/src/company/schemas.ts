@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ROLES } from './permissions';
 import { personName } from '../auth/schemas';
 import { email, phone } from '../common/contacts';
 import { because } from '../common/issues';
@@ -14,7 +15,6 @@ import {
   text,
   version,
 } from '../common/schemas';
-import { ROLES } from './permissions';
 
 export const MEMBER_STATUSES = ['invited', 'active', 'removed'] as const;
 

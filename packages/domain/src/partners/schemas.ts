@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { PARTNER_TYPES } from './rules';
 import { phone } from '../common/contacts';
 import {
   clearable,
@@ -12,7 +13,6 @@ import {
   text,
   version,
 } from '../common/schemas';
-import { PARTNER_TYPES } from './rules';
 
 export const partnerFields = z.object({
   name: text(150),

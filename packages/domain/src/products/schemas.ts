@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { PARAM_KINDS, PRODUCT_TYPES } from './rules';
 import { because } from '../common/issues';
 import {
   flag,
@@ -14,7 +15,6 @@ import {
   text,
   version,
 } from '../common/schemas';
-import { PARAM_KINDS, PRODUCT_TYPES } from './rules';
 
 const testParam = z.object({
   name: z.string(),

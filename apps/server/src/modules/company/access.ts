@@ -1,5 +1,5 @@
-import { CALLER, may, ownerFunction, tableAccess } from '../../platform/database/policies';
 import { companies } from './tables';
+import { CALLER, may, ownerFunction, tableAccess } from '../../platform/database/policies';
 
 /** Nobody is a member of a company that does not exist yet, so no policy could let these rows in. */
 const foundCompany = ownerFunction(

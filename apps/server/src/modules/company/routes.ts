@@ -1,8 +1,8 @@
 import { idParams } from '@factory-ops/domain/common/schemas';
 import { company, newCompany } from '@factory-ops/domain/company/schemas';
 
-import { read, write } from '../../platform/http/routes';
 import { createCompany, getCompany } from './service';
+import { read, write } from '../../platform/http/routes';
 
 export const companyRoutes = [
   write({

@@ -2,10 +2,10 @@ import { nameKey } from '@factory-ops/domain/common/names';
 import type { Company, NewCompany } from '@factory-ops/domain/company/schemas';
 import { eq, sql } from 'drizzle-orm';
 
+import { companies } from './tables';
 import type { UserContext } from '../../platform/context';
 import { found } from '../../platform/database/records';
 import { users } from '../auth/tables';
-import { companies } from './tables';
 
 const UNNAMED_OWNER = 'Owner';
 

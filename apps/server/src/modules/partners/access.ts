@@ -1,5 +1,5 @@
-import { CALLER, may, narrowView, readAndManage, tableAccess } from '../../platform/database/policies';
 import { partners } from './tables';
+import { CALLER, may, narrowView, readAndManage, tableAccess } from '../../platform/database/policies';
 
 /** A viewer learns the names of the customers whose orders they can read, and no supplier's. */
 const ON_A_VISIBLE_ORDER = `

@@ -3,10 +3,10 @@ import { typesActingAs } from '@factory-ops/domain/partners/rules';
 import type { Partner, PartnerQuery } from '@factory-ops/domain/partners/schemas';
 import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
+import { partners } from './tables';
 import type { MemberContext } from '../../platform/context';
 import { keyset, listPage, searching } from '../../platform/database/lists';
 import { found } from '../../platform/database/records';
-import { partners } from './tables';
 
 const { nameKey, ...fields } = getTableColumns(partners);
 const byName = keyset('asc', nameKey, partners.id);

@@ -1,8 +1,8 @@
 import { newPartner, partner, partnerChanges, partnerQuery } from '@factory-ops/domain/partners/schemas';
 
-import { resource } from '../../platform/http/resource';
 import { getPartner, listPartners } from './queries';
 import { changePartner, createPartner, removePartner } from './service';
+import { resource } from '../../platform/http/resource';
 
 export const partnerRoutes = resource({
   path: '/partners',

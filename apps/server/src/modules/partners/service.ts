@@ -3,10 +3,10 @@ import { Refusal } from '@factory-ops/domain/common/refusal';
 import type { NewPartner, PartnerChanges } from '@factory-ops/domain/partners/schemas';
 import { eq } from 'drizzle-orm';
 
-import type { MemberContext } from '../../platform/context';
-import { deleteUnlessUsed, lockRecord } from '../../platform/database/records';
 import { getPartner } from './queries';
 import { partners } from './tables';
+import type { MemberContext } from '../../platform/context';
+import { deleteUnlessUsed, lockRecord } from '../../platform/database/records';
 
 export async function createPartner({ tx }: MemberContext, partner: NewPartner): Promise<void> {
   await tx.insert(partners).values({ ...partner, nameKey: nameKey(partner.name) });
