@@ -1,4 +1,5 @@
 import { homeScreens } from '@/screens/home/routes';
+import { orderScreens } from '@/screens/orders/routes';
 import { partnerScreens } from '@/screens/partners/routes';
 import { settingsScreens } from '@/screens/settings/routes';
 
@@ -7,5 +8,6 @@ import type { ScreenTable } from './types';
 export const SCREENS: ScreenTable = {
   ...homeScreens,
   ...settingsScreens,
+  ...orderScreens,
   ...partnerScreens,
 };

@@ -3,6 +3,7 @@ import { problemTexts } from '@factory-ops/domain/common/problems';
 import { common, places, roles } from './common';
 import { home } from './home';
 import { instruments } from './instruments';
+import { orders } from './orders';
 import { partners } from './partners';
 import { pickers } from './pickers';
 import { settings } from './settings';
@@ -17,6 +18,7 @@ export const en = {
   signIn,
   home,
   pickers,
+  orders,
   partners,
   tests,
   instruments,

@@ -2,6 +2,7 @@
 import { common, commonProblems, places, roles } from './common';
 import { home } from './home';
 import { instruments } from './instruments';
+import { orderProblems, orders } from './orders';
 import { partners } from './partners';
 import { pickers } from './pickers';
 import { settings } from './settings';
@@ -11,6 +12,7 @@ import { tests } from './tests';
 const problems = {
   ...commonProblems,
   ...signInProblems,
+  ...orderProblems,
 };
 
 export const hi = {
@@ -21,6 +23,7 @@ export const hi = {
   signIn,
   home,
   pickers,
+  orders,
   partners,
   tests,
   instruments,
