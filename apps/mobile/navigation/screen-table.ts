@@ -2,6 +2,7 @@ import { homeScreens } from '@/screens/home/routes';
 import { orderScreens } from '@/screens/orders/routes';
 import { partnerScreens } from '@/screens/partners/routes';
 import { settingsScreens } from '@/screens/settings/routes';
+import { stockScreens } from '@/screens/stock/routes';
 
 import type { ScreenTable } from './types';
 
@@ -10,4 +11,5 @@ export const SCREENS: ScreenTable = {
   ...settingsScreens,
   ...orderScreens,
   ...partnerScreens,
+  ...stockScreens,
 };

@@ -8,6 +8,7 @@ import { partners } from './partners';
 import { pickers } from './pickers';
 import { settings } from './settings';
 import { signIn } from './sign-in';
+import { stock } from './stock';
 import { tests } from './tests';
 
 export const en = {
@@ -20,6 +21,7 @@ export const en = {
   pickers,
   orders,
   partners,
+  stock,
   tests,
   instruments,
   settings,

@@ -7,12 +7,14 @@ import { partners } from './partners';
 import { pickers } from './pickers';
 import { settings } from './settings';
 import { signIn, signInProblems } from './sign-in';
+import { stock, stockProblems } from './stock';
 import { tests } from './tests';
 
 const problems = {
   ...commonProblems,
   ...signInProblems,
   ...orderProblems,
+  ...stockProblems,
 };
 
 export const hi = {
@@ -25,6 +27,7 @@ export const hi = {
   pickers,
   orders,
   partners,
+  stock,
   tests,
   instruments,
   settings,
