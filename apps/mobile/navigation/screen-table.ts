@@ -3,6 +3,8 @@ import { orderScreens } from '@/screens/orders/routes';
 import { partnerScreens } from '@/screens/partners/routes';
 import { settingsScreens } from '@/screens/settings/routes';
 import { stockScreens } from '@/screens/stock/routes';
+import { productScreens } from '@/screens/products/routes';
+import { testScreens } from '@/screens/tests/routes';
 
 import type { ScreenTable } from './types';
 
@@ -12,4 +14,6 @@ export const SCREENS: ScreenTable = {
   ...orderScreens,
   ...partnerScreens,
   ...stockScreens,
+  ...productScreens,
+  ...testScreens,
 };

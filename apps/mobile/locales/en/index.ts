@@ -6,6 +6,7 @@ import { instruments } from './instruments';
 import { orders } from './orders';
 import { partners } from './partners';
 import { pickers } from './pickers';
+import { products } from './products';
 import { settings } from './settings';
 import { signIn } from './sign-in';
 import { stock } from './stock';
@@ -22,6 +23,7 @@ export const en = {
   orders,
   partners,
   stock,
+  products,
   tests,
   instruments,
   settings,

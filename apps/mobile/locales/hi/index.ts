@@ -5,16 +5,20 @@ import { instruments } from './instruments';
 import { orderProblems, orders } from './orders';
 import { partners } from './partners';
 import { pickers } from './pickers';
+import { productProblems, products } from './products';
 import { settings } from './settings';
 import { signIn, signInProblems } from './sign-in';
 import { stock, stockProblems } from './stock';
 import { tests } from './tests';
+import { testProblems, tests } from './tests';
 
 const problems = {
   ...commonProblems,
   ...signInProblems,
   ...orderProblems,
   ...stockProblems,
+  ...productProblems,
+  ...testProblems,
 };
 
 export const hi = {
@@ -28,6 +32,7 @@ export const hi = {
   orders,
   partners,
   stock,
+  products,
   tests,
   instruments,
   settings,
