@@ -1,9 +1,9 @@
 import { homeScreens } from '@/screens/home/routes';
 import { orderScreens } from '@/screens/orders/routes';
 import { partnerScreens } from '@/screens/partners/routes';
+import { productScreens } from '@/screens/products/routes';
 import { settingsScreens } from '@/screens/settings/routes';
 import { stockScreens } from '@/screens/stock/routes';
-import { productScreens } from '@/screens/products/routes';
 import { testScreens } from '@/screens/tests/routes';
 
 import type { ScreenTable } from './types';

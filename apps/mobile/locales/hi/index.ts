@@ -9,8 +9,7 @@ import { productProblems, products } from './products';
 import { settings } from './settings';
 import { signIn, signInProblems } from './sign-in';
 import { stock, stockProblems } from './stock';
-import { tests } from './tests';
-import { testProblems, tests } from './tests';
+import { tests, testProblems } from './tests';
 
 const problems = {
   ...commonProblems,

@@ -2,6 +2,7 @@ import { accountModule } from './account';
 import { authModule } from './auth';
 import { companyModule } from './company';
 import { companyExportModule } from './company-export';
+import { dashboardModule } from './dashboard';
 import { dispatchModule } from './dispatches';
 import { documentModule } from './documents';
 import { expenseModule } from './expenses';
@@ -35,6 +36,7 @@ const areas: Module[] = [
   companyExportModule,
   storageModule,
   partnerModule,
+  dashboardModule,
   productModule,
   instrumentModule,
   taskModule,
