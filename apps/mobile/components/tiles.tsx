@@ -52,7 +52,7 @@ export function FigureTile({
       <Text variant="figure" color={tone}>
         {value}
       </Text>
-      <Text variant="tag" color={tone}>
+      <Text variant="tag" color={tone} align="center">
         {label}
       </Text>
     </>
@@ -102,7 +102,8 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'flex-start',
     borderWidth: 2,
     borderRadius: RADIUS.tile,
-    paddingHorizontal: SPACE.sm + 1,
+    alignItems: 'center',
+    paddingHorizontal: 2,
     paddingVertical: SPACE.sm,
   },
   action: {
